@@ -1,0 +1,22 @@
+export const CATEGORIES = [
+  'income',
+  'transfers',
+  'groceries',
+  'dining',
+  'shopping',
+  'housing',
+  'utilities',
+  'phone',
+  'transport',
+  'health',
+  'leisure',
+  'donations',
+  'bills',
+  'taxes',
+  'cash',
+  'savings',
+  'loans',
+  'fees',
+  'other',
+] as const;
+export type Category = (typeof CATEGORIES)[number];

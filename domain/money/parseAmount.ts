@@ -1,0 +1,49 @@
+import { accept, refuse, type Parsed } from '../parsed';
+import { tidyText } from '../text';
+
+/** The most that a SEPA message can carry. */
+export const MAX_AMOUNT_CENTS = 99_999_999_999;
+
+export type AmountFault =
+  | 'required'
+  | 'amountFormat'
+  | 'amountAmbiguous'
+  | 'amountDecimals'
+  | 'amountNotPositive'
+  | 'amountTooLarge';
+
+const CURRENCY = /^(?:€|euro?) ?| ?(?:€|euros?|eur)$/gi;
+const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
+const GROUPED =
+  /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+
+function splitDigits(text: string) {
+  const plain = PLAIN.exec(text);
+  if (plain) return { euros: plain[1] ?? '', decimals: plain[2] ?? '' };
+  const grouped = GROUPED.exec(text);
+  return (
+    grouped && {
+      euros: (grouped[1] ?? '').replace(/\D/g, ''),
+      decimals: grouped[3] ?? '',
+    }
+  );
+}
+
+/** Reads euros in either notation, since a phone's keypad offers only one separator. */
+export function parseAmount(typed: string): Parsed<number, AmountFault> {
+  const text = tidyText(typed.normalize('NFKC'))
+    .replace(CURRENCY, '')
+    .replace(/^\+ ?|[.,]-$/g, '');
+  if (text === '') return refuse('required');
+  if (/^[-−–]/.test(text)) return refuse('amountNotPositive');
+  if (AMBIGUOUS.test(text)) return refuse('amountAmbiguous');
+
+  const digits = splitDigits(text);
+  if (!digits || !/\d/.test(text)) return refuse('amountFormat');
+  if (digits.decimals.length > 2) return refuse('amountDecimals');
+
+  const cents = Number(digits.euros + digits.decimals.padEnd(2, '0'));
+  if (cents === 0) return refuse('amountNotPositive');
+  return cents > MAX_AMOUNT_CENTS ? refuse('amountTooLarge') : accept(cents);
+}

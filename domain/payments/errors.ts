@@ -1,0 +1,14 @@
+export const paymentsErrors = {
+  /** With `remainingCents`. */
+  insufficientFunds: 422,
+  /** With `limitCents`. */
+  transferCapExceeded: 422,
+  /** With `limitCents` and `remainingCents`. */
+  dailyCapExceeded: 422,
+  accountCannotPay: 422,
+  dateTooFar: 422,
+  dateNotAllowed: 422,
+  operationNotOpen: 409,
+  operationExpired: 409,
+  operationNotCancellable: 409,
+};

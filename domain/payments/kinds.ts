@@ -1,0 +1,15 @@
+import { collectionsKinds } from '../collections/kinds';
+import { slipsKinds } from '../slips/kinds';
+import { taxesKinds } from '../taxes/kinds';
+import { topUpsKinds } from '../topUps/kinds';
+import { transfersKinds } from '../transfers/kinds';
+import type { KindRules } from './kindRules';
+import type { OperationKind } from './operation';
+
+export const KIND_RULES = {
+  ...transfersKinds,
+  ...topUpsKinds,
+  ...slipsKinds,
+  ...taxesKinds,
+  ...collectionsKinds,
+} as unknown as Record<OperationKind, KindRules>;
