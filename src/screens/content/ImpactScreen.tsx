@@ -1,0 +1,3 @@
+const ImpactScreen = () => null;
+
+export default ImpactScreen;

@@ -1,0 +1,3 @@
+const ServiceNotices = () => null;
+
+export default ServiceNotices;

@@ -1,0 +1,4 @@
+export type ContentParams = {
+  Branches: undefined;
+  Contacts: undefined;
+};

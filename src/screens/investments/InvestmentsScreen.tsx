@@ -1,0 +1,3 @@
+const InvestmentsScreen = () => null;
+
+export default InvestmentsScreen;

@@ -1,0 +1,4 @@
+export type InvestmentsParams = {
+  PensionFund: undefined;
+  Catalogue: undefined;
+};

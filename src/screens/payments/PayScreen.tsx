@@ -1,0 +1,3 @@
+const PayScreen = () => null;
+
+export default PayScreen;

@@ -1,0 +1,3 @@
+const PaymentActions = (_props: { operationId: string }) => null;
+
+export default PaymentActions;

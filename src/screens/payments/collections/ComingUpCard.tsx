@@ -1,0 +1,3 @@
+const ComingUpCard = (_props: { onlyWhenNear?: boolean }) => null;
+
+export default ComingUpCard;

@@ -1,0 +1,4 @@
+export type CollectionsParams = {
+  Collections: undefined;
+  ComingUp: undefined;
+};

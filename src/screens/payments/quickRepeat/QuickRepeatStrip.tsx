@@ -1,0 +1,3 @@
+const QuickRepeatStrip = () => null;
+
+export default QuickRepeatStrip;

@@ -1,0 +1,3 @@
+export type QuickRepeatParams = {
+  QuickRepeats: undefined;
+};

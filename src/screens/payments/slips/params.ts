@@ -1,0 +1,6 @@
+import type { FormParams } from '../checkout/params';
+
+export type SlipsParams = {
+  Scan: undefined;
+  Slip: FormParams;
+};

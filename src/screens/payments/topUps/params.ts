@@ -1,0 +1,5 @@
+import type { FormParams } from '../checkout/params';
+
+export type TopUpsParams = {
+  TopUp: FormParams;
+};

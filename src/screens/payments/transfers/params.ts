@@ -1,0 +1,6 @@
+import type { FormParams } from '../checkout/params';
+
+export type TransfersParams = {
+  Transfer: FormParams;
+  PaymentLimits: undefined;
+};

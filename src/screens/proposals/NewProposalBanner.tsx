@@ -1,0 +1,3 @@
+const NewProposalBanner = () => null;
+
+export default NewProposalBanner;

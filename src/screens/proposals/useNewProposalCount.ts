@@ -1,0 +1,1 @@
+export const useNewProposalCount = (): number => 0;

@@ -1,0 +1,3 @@
+export type ShopParams = {
+  Applications: undefined;
+};
