@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  type HostInstance,
+} from 'react-native';
+
+/** Has the phone's screen reader say `text` whenever it changes. */
+export function useAnnouncement(text: string | undefined) {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}
+
+export function moveFocusTo(element: HostInstance | null) {
+  if (!element) return;
+  if (Platform.OS === 'web') element.focus();
+  else AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
+}

@@ -1,0 +1,99 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { space, useTheme } from '../../theme';
+import Frame, { useBottomSpace } from './frame/Frame';
+import type { FrameProps } from './frame/frameProps';
+import Hero from './frame/Hero';
+import PullToRefresh, { type OnScroll } from './frame/PullToRefresh';
+
+const TYPICAL_ROW_HEIGHT = 72;
+
+interface Props<Item> extends FrameProps {
+  data: readonly Item[];
+  renderItem(item: Item, index: number): ReactNode;
+  keyExtractor(item: Item, index: number): string;
+  header?: ReactNode;
+  /** Stands in for the rows when there are none. */
+  empty?: ReactNode;
+  /** Follows the last row. */
+  afterRows?: ReactNode;
+  onEndReached?(): void;
+  loadingMore?: boolean;
+}
+
+const ListScreen = <Item,>({
+  data,
+  renderItem,
+  keyExtractor,
+  header,
+  empty,
+  afterRows,
+  onEndReached,
+  loadingMore,
+  ...frame
+}: Props<Item>) => {
+  const { t } = useTranslation();
+  const { colours } = useTheme();
+  const bottomSpace = useBottomSpace();
+  const paddingBottom = frame.footer ? space.sm : bottomSpace;
+
+  const list = (onScroll?: OnScroll) => (
+    <LegendList
+      data={data}
+      extraData={renderItem}
+      keyExtractor={keyExtractor}
+      renderItem={({ item, index }) => (
+        <View style={styles.margins}>{renderItem(item, index)}</View>
+      )}
+      estimatedItemSize={TYPICAL_ROW_HEIGHT}
+      recycleItems={false}
+      maintainVisibleContentPosition={false}
+      onEndReached={() => onEndReached?.()}
+      onEndReachedThreshold={1}
+      onScroll={onScroll}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      ListHeaderComponent={
+        <View>
+          <Hero {...frame} />
+          {!!header && (
+            <View style={[styles.margins, styles.header]}>{header}</View>
+          )}
+          {data.length === 0 && <View style={styles.margins}>{empty}</View>}
+        </View>
+      }
+      ListFooterComponent={
+        <View style={[styles.margins, styles.end, { paddingBottom }]}>
+          {loadingMore && (
+            <ActivityIndicator
+              aria-label={t('common.loading')}
+              color={colours.accent}
+            />
+          )}
+          {afterRows}
+        </View>
+      }
+    />
+  );
+
+  return (
+    <Frame {...frame}>
+      {frame.onRefresh ? (
+        <PullToRefresh onRefresh={frame.onRefresh}>{list}</PullToRefresh>
+      ) : (
+        list()
+      )}
+    </Frame>
+  );
+};
+
+export default ListScreen;
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  margins: { paddingHorizontal: space.lg },
+  header: { gap: space.md, paddingBottom: space.md },
+  end: { gap: space.md, paddingTop: space.md },
+});

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { ROW_INSET } from './ListRow';
+import Row from './Row';
+import RowGroup from './RowGroup';
+import Skeleton from './Skeleton';
+
+const SkeletonRows = ({ count = 4 }: { count?: number }) => {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')}>
+      <RowGroup>
+        {Array.from({ length: count }, (_, index) => (
+          <Row key={index} style={styles.row}>
+            <Skeleton width={40} height={40} />
+            <View style={styles.words}>
+              <Skeleton width={index % 2 ? '55%' : '75%'} />
+              <Skeleton width="40%" height={10} />
+            </View>
+            <Skeleton width={56} />
+          </Row>
+        ))}
+      </RowGroup>
+    </View>
+  );
+};
+
+export default SkeletonRows;
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: ROW_INSET, paddingVertical: space.md },
+  words: { flex: 1, gap: space.sm },
+});

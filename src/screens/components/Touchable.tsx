@@ -1,0 +1,63 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useOnline } from './contexts';
+
+export interface TouchableProps
+  extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?(): void;
+  /** Disables it while the bank cannot be reached. */
+  needsNetwork?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+// In a browser, Pressable takes the space bar on buttons alone.
+const pressOnSpace = (onPress?: () => void): object => ({
+  onKeyDown(event: { key?: string; preventDefault(): void }) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress?.();
+  },
+});
+
+export const useBlocked = ({
+  disabled,
+  needsNetwork,
+}: Pick<TouchableProps, 'disabled' | 'needsNetwork'>) =>
+  Boolean((!useOnline() && needsNetwork) || disabled);
+
+const Touchable = ({
+  role = 'button',
+  disabled,
+  needsNetwork,
+  onPress,
+  style,
+  ...rest
+}: TouchableProps) => {
+  const blocked = useBlocked({ disabled, needsNetwork });
+  return (
+    <Pressable
+      role={role}
+      disabled={blocked}
+      onPress={() => onPress?.()}
+      style={({ pressed }) => [
+        blocked && styles.blocked,
+        style,
+        pressed && styles.pressed,
+      ]}
+      {...(role !== 'button' && !blocked && pressOnSpace(onPress))}
+      {...rest}
+    />
+  );
+};
+
+export default Touchable;
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  blocked: { opacity: 0.4 },
+});

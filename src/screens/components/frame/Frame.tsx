@@ -1,0 +1,55 @@
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, space } from '../../../theme';
+import Band from './Band';
+import type { FrameProps } from './frameProps';
+import TopBar, { TOP_BAR_HEIGHT } from './TopBar';
+
+/** Lets the band's scrolling piece carry on from the fixed one. */
+export const BarHeightContext = createContext(0);
+
+/** The room to leave at the screen's foot, where no tab bar clears the home bar already. */
+export function useBottomSpace() {
+  const { bottom } = useSafeAreaInsets();
+  const inTabs = useContext(NavigationContext)?.getState().type === 'tab';
+  return inTabs ? space.lg : Math.max(bottom + space.sm, space.lg);
+}
+
+const Frame = ({ children, ...props }: FrameProps & { children: ReactNode }) => {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomSpace();
+  const hasBar = props.variant !== 'hero';
+  const [barHeight, setBarHeight] = useState(
+    top + (hasBar ? TOP_BAR_HEIGHT : 0),
+  );
+
+  return (
+    // Android draws edge to edge, so it needs the padding as much as iOS does.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <View
+        style={{ paddingTop: top }}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (layout.height > 0) setBarHeight(layout.height);
+        }}
+      >
+        <Band centred={!hasBar} />
+        {hasBar && <TopBar {...props} />}
+      </View>
+      <BarHeightContext value={barHeight}>{children}</BarHeightContext>
+      {!!props.footer && (
+        <View style={[styles.footer, { paddingBottom }]}>{props.footer}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+};
+
+export default Frame;
+
+const useStyles = makeStyles(({ colours }) => ({
+  screen: { flex: 1, backgroundColor: colours.page },
+  footer: { gap: 10, paddingHorizontal: space.lg, paddingTop: space.md },
+}));

@@ -1,0 +1,65 @@
+import { createContext, useContext, useMemo, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  useColorScheme,
+  useWindowDimensions,
+} from 'react-native';
+import type { Accent, ThemeChoice } from '../../domain/customers/customer';
+import { coloursFor } from './colours';
+import { typeFor } from './type';
+
+const LARGE_TEXT_SCALE = 1.35;
+
+const buildTheme = (
+  dark: boolean,
+  accent: Accent,
+  textScale: number,
+  systemScale: number,
+) => ({
+  dark,
+  colours: coloursFor(dark ? 'dark' : 'light', accent),
+  type: typeFor(textScale),
+  shadow: `0 2px 8px rgba(12, 22, 36, ${dark ? 0.4 : 0.08})`,
+  /** Text is so large that things side by side should stack. */
+  largeText: textScale * systemScale >= LARGE_TEXT_SCALE,
+});
+
+export type Theme = ReturnType<typeof buildTheme>;
+
+/** Enlarges text where the host has no text size of its own to follow. */
+export const TextScaleContext = createContext(1);
+
+const ThemeContext = createContext(buildTheme(false, 'blue', 1, 1));
+
+export const useTheme = () => useContext(ThemeContext);
+
+interface Props {
+  theme: ThemeChoice;
+  accent: Accent;
+  children: ReactNode;
+}
+
+export const ThemeProvider = ({ theme, accent, children }: Props) => {
+  const system = useColorScheme();
+  const textScale = useContext(TextScaleContext);
+  const { fontScale } = useWindowDimensions();
+  const dark = (theme === 'system' ? system : theme) === 'dark';
+  const value = useMemo(
+    () => buildTheme(dark, accent, textScale, fontScale),
+    [dark, accent, textScale, fontScale],
+  );
+  return <ThemeContext value={value}>{children}</ThemeContext>;
+};
+
+/** Gives a hook whose styles are built once per theme, however many rows use them. */
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Styles>,
+) {
+  const built = new WeakMap<Theme, Styles>();
+  return function useStyles() {
+    const theme = useTheme();
+    const styles = built.get(theme) ?? StyleSheet.create<Styles>(build(theme));
+    built.set(theme, styles);
+    return styles;
+  };
+}

@@ -1,0 +1,4 @@
+export * from './colours';
+export * from './measures';
+export * from './ThemeProvider';
+export * from './type';
