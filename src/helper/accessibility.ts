@@ -1,9 +1,5 @@
 import { useEffect } from 'react';
-import {
-  AccessibilityInfo,
-  Platform,
-  type HostInstance,
-} from 'react-native';
+import { AccessibilityInfo, Platform, type HostInstance } from 'react-native';
 
 /** Has the phone's screen reader say `text` whenever it changes. */
 export function useAnnouncement(text: string | undefined) {

@@ -3,11 +3,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { it } from 'date-fns/locale/it';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
-import {
-  daysBetween,
-  formatInRome,
-  romeDay,
-} from '../../domain/calendar/days';
+import { daysBetween, formatInRome, romeDay } from '../../domain/calendar/days';
 import type { Language } from '../../domain/language';
 import {
   formatDecimal,
@@ -77,7 +73,9 @@ export const numberFormats = (language: Language, t: TFunction) => ({
       wholeEuros === 1 ? 'common.spoken.oneEuro' : 'common.spoken.euros',
       { euros: wholeEuros },
     );
-    const amount = count ? t('common.spoken.withCents', { euros, count }) : euros;
+    const amount = count
+      ? t('common.spoken.withCents', { euros, count })
+      : euros;
     if (cents < 0) return t('common.spoken.minus', { amount });
     return style?.signed && cents > 0
       ? t('common.spoken.plus', { amount })

@@ -1,9 +1,5 @@
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
-import {
-  StyleSheet,
-  useColorScheme,
-  useWindowDimensions,
-} from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import type { Accent, ThemeChoice } from '../../domain/customers/customer';
 import { coloursFor } from './colours';
 import { typeFor } from './type';

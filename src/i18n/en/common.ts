@@ -97,7 +97,8 @@ export const errors: typeof italian.errors = {
   dateInFuture: 'The date can’t be in the future.',
   dateInPast: 'The date can’t be in the past.',
   amountFormat: 'Write the amount in figures, such as 12.50.',
-  amountAmbiguous: 'Thousands or decimals? Write the amount as 1500 or as 1.50.',
+  amountAmbiguous:
+    'Thousands or decimals? Write the amount as 1500 or as 1.50.',
   amountDecimals: 'Use at most two decimals.',
   amountNotPositive: 'The amount must be more than zero.',
   amountTooLarge: 'The amount is too high.',

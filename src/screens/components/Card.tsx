@@ -25,7 +25,12 @@ const Card = ({
   children,
 }: Props) => {
   const styles = useStyles();
-  const look = [styles[tone ?? 'card'], padded && styles.padded, { gap }, style];
+  const look = [
+    styles[tone ?? 'card'],
+    padded && styles.padded,
+    { gap },
+    style,
+  ];
   return onPress ? (
     <Touchable
       aria-label={label}

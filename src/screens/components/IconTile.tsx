@@ -18,7 +18,12 @@ interface Props {
   size?: number;
 }
 
-const IconTile = ({ icon: Icon, tone = 'accent', colour, size = 40 }: Props) => {
+const IconTile = ({
+  icon: Icon,
+  tone = 'accent',
+  colour,
+  size = 40,
+}: Props) => {
   const { colours } = useTheme();
   const { ink, ground } = TONES[tone];
   return (

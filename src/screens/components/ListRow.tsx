@@ -10,11 +10,10 @@ import Touchable, { type TouchableProps } from './Touchable';
 
 export const ROW_INSET = 14;
 
-export interface ListRowProps
-  extends Pick<
-    TouchableProps,
-    'onPress' | 'needsNetwork' | 'disabled' | 'role' | 'aria-checked'
-  > {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'onPress' | 'needsNetwork' | 'disabled' | 'role' | 'aria-checked'
+> {
   title: string;
   titleLines?: number;
   subtitle?: string;

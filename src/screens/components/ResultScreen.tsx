@@ -45,7 +45,11 @@ const ResultScreen = ({
   const hero = (
     <View role="status" style={styles.hero}>
       <Appear key={status} fromScale={0.6} style={styles.disc}>
-        <Icon size={44} color={colours[STATUSES[status].ink]} strokeWidth={2.4} />
+        <Icon
+          size={44}
+          color={colours[STATUSES[status].ink]}
+          strokeWidth={2.4}
+        />
       </Appear>
       <Title>
         <Text variant="headline" tone="onBand" align="center">
@@ -61,7 +65,13 @@ const ResultScreen = ({
   );
 
   return (
-    <Screen variant="hero" title={title} hero={hero} overlap={56} footer={footer}>
+    <Screen
+      variant="hero"
+      title={title}
+      hero={hero}
+      overlap={56}
+      footer={footer}
+    >
       {children}
     </Screen>
   );

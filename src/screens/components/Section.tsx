@@ -14,7 +14,12 @@ interface Props {
 const Section = ({ title, action, children }: Props) => (
   <View style={styles.section}>
     <Row>
-      <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="heading"
+        style={styles.title}
+      >
         {title}
       </Text>
       {action && (

@@ -28,7 +28,12 @@ const Sheet = ({ visible, title, onClose, footer, children }: Props) => {
     <Overlay label={title} placement="flex-end" onClose={onClose}>
       <Appear fromBelow={120} style={[styles.sheet, { paddingBottom: bottom }]}>
         <Row style={styles.header}>
-          <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton

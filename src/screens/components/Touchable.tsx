@@ -7,8 +7,10 @@ import {
 } from 'react-native';
 import { useOnline } from './contexts';
 
-export interface TouchableProps
-  extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress'
+> {
   onPress?(): void;
   /** Disables it while the bank cannot be reached. */
   needsNetwork?: boolean;

@@ -17,7 +17,10 @@ export function useBottomSpace() {
   return inTabs ? space.lg : Math.max(bottom + space.sm, space.lg);
 }
 
-const Frame = ({ children, ...props }: FrameProps & { children: ReactNode }) => {
+const Frame = ({
+  children,
+  ...props
+}: FrameProps & { children: ReactNode }) => {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomSpace();

@@ -1,11 +1,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  View,
-  type NativeScrollEvent,
-} from 'react-native';
+import { ActivityIndicator, View, type NativeScrollEvent } from 'react-native';
 import {
   GestureDetector,
   useNativeGesture,

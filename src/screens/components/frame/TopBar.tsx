@@ -45,7 +45,10 @@ const TopBar = ({
         style={styles.title}
       >
         {titleContent ?? (
-          <Text variant={variant === 'tab' ? 'headline' : 'title'} tone="onBand">
+          <Text
+            variant={variant === 'tab' ? 'headline' : 'title'}
+            tone="onBand"
+          >
             {title}
           </Text>
         )}
