@@ -1,0 +1,25 @@
+import closeWithGrace from 'close-with-grace';
+import { systemClock } from './clock';
+import { createLog } from './log';
+import { readSettings } from './environment';
+import { startServer } from './startServer';
+import { exitWithReason } from './StartupError';
+
+const SHUTDOWN_LIMIT_MS = 25_000;
+
+async function main() {
+  const log = createLog('info');
+  const server = await startServer({
+    settings: readSettings(process.env),
+    clock: systemClock,
+    log,
+  });
+  log.info({ url: server.url }, 'listening');
+
+  closeWithGrace({ delay: SHUTDOWN_LIMIT_MS }, async ({ err: error }) => {
+    if (error) log.fatal({ error }, 'stopping after an unexpected error');
+    await server.stop();
+  });
+}
+
+main().catch(exitWithReason);

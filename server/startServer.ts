@@ -1,0 +1,51 @@
+import { areas } from './areas';
+import { openDatabase } from './database/database';
+import { connectGateways } from './gateways/gateway';
+import { createApp } from './http/createApp';
+import { listen } from './http/listen';
+import { startSweeps } from './jobs/sweeps';
+import { startWorker } from './jobs/worker';
+import type { Services } from './services';
+
+export async function startServer(
+  handedIn: Pick<Services, 'settings' | 'clock' | 'log'>,
+) {
+  const { settings, log } = handedIn;
+  const db = await openDatabase(
+    settings.DATABASE_URL,
+    settings.DATABASE_POOL_SIZE,
+    log,
+  );
+  const services: Services = {
+    ...handedIn,
+    db,
+    gateways: connectGateways(settings),
+  };
+
+  const worker = await startWorker(
+    areas.flatMap(area => area.jobs ?? []),
+    services,
+  );
+  const app = createApp(
+    areas.flatMap(area => area.routes),
+    services,
+  );
+  const http = await listen(app, {
+    host: settings.HOST,
+    port: settings.PORT,
+    setting: 'PORT',
+  });
+  const sweeps = startSweeps(
+    areas.flatMap(area => area.sweeps ?? []),
+    services,
+  );
+
+  return {
+    url: http.url,
+    services,
+    async stop() {
+      await Promise.all([http.stop(), sweeps.stop(), worker.stop()]);
+      await db.close();
+    },
+  };
+}
