@@ -8,6 +8,7 @@ export const paymentsErrors = {
   accountCannotPay: 422,
   dateTooFar: 422,
   dateNotAllowed: 422,
+  alreadyPaid: 409,
   operationNotOpen: 409,
   operationExpired: 409,
   operationNotCancellable: 409,

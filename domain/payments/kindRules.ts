@@ -27,6 +27,11 @@ export interface KindRules<Payload = object, Details = object> {
     language: Language,
   ): { payee: string; description: string };
   facts(payment: Described<Payload, Details>, language: Language): Fact[];
+  /** How the SMS and the biometric challenge name the payee, where a name is not enough. */
+  challengePayee?(
+    payment: Described<Payload, Details>,
+    language: Language,
+  ): string;
   /** Where the money goes, such as an IBAN or a phone number. */
   destination?(payload: Payload): string;
   /** The same amount to the same destination within this time draws a warning. */

@@ -1,0 +1,69 @@
+import { MINUTE_MS } from '../../domain/calendar/days';
+import { later } from '../clock';
+import { GATEWAY_TIMEOUT_MS, GatewayError } from '../gateways/gateway';
+import type { Job } from '../jobs/job';
+import { settle } from './endOperation';
+import { HANDLERS } from './handlers';
+import { OPERATION_COLUMNS } from './operations';
+import type { Dispatched } from './paymentHandler';
+
+/** An attempt that has not reported back after this long died with its process. */
+export const ATTEMPT_LEASE_MS = GATEWAY_TIMEOUT_MS + 2000;
+
+const EAGER_INTERVAL_MS = 2000;
+const EAGER_ATTEMPTS = 30;
+const LONGEST_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** From the start of one attempt to the next: steady for a minute or more, then ever longer. */
+const intervalAfter = (attempts: number) =>
+  Math.min(
+    LONGEST_INTERVAL_MS,
+    EAGER_INTERVAL_MS * 1.3 ** Math.max(0, attempts - EAGER_ATTEMPTS),
+  );
+
+// Matching on the count of attempts makes a job that runs twice do nothing the second time.
+const BEGIN_ATTEMPT = `
+  update operations set attempts = attempts + 1, next_attempt_at = $3
+  from accounts, customers
+  where operations.id = $1 and attempts = $2 and status = 'pending' and funds <> 'untouched'
+    and accounts.id = account_id and customers.id = operations.customer_id
+  returning ${OPERATION_COLUMNS}, attempts,
+    full_name as payer_name, iban as payer_iban, tax_code as payer_tax_code`;
+
+export const dispatchPayment: Job<{ id: string; attempts: number }> = {
+  name: 'dispatchPayment',
+  async run({ id, attempts }, services) {
+    const { db, clock, log } = services;
+    const startedAt = clock.now();
+    const operation = await db.first<Dispatched>(BEGIN_ATTEMPT, [
+      id,
+      attempts,
+      later(startedAt, ATTEMPT_LEASE_MS),
+    ]);
+    if (!operation) return;
+
+    // Silence is not failure: the money may have left, so only an answer ends a payment.
+    const answer = await HANDLERS[operation.kind]
+      .dispatch(operation, services)
+      .catch((error: unknown) => {
+        log[error instanceof GatewayError ? 'warn' : 'error'](
+          { operationId: id, error },
+          'no answer',
+        );
+        return { status: 'pending' as const };
+      });
+
+    if (answer.status === 'pending') {
+      await db.run(
+        'update operations set next_attempt_at = $3 where id = $1 and attempts = $2',
+        [
+          id,
+          operation.attempts,
+          later(startedAt, intervalAfter(operation.attempts)),
+        ],
+      );
+    } else {
+      await db.transaction(tx => settle(tx, id, answer, clock.now()));
+    }
+  },
+};
