@@ -1,0 +1,3 @@
+import type { DemoPart } from './demoPart';
+
+export const content: DemoPart = {};

@@ -1,0 +1,3 @@
+import type { World } from './world';
+
+export function playBillers(_world: World) {}
