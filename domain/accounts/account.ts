@@ -1,5 +1,8 @@
 import { cents, id, oneOf } from '../api/schemas';
 import { boolean, object, string, type InferType } from '../api/yup';
+import type { Bilingual, Language } from '../language';
+
+export const MAX_ACCOUNT_NAME_LENGTH = 30;
 
 export const ACCOUNT_TYPES = ['current', 'timeDeposit'] as const;
 export type AccountType = (typeof ACCOUNT_TYPES)[number];
@@ -34,3 +37,19 @@ export const canPayFrom = (account: Pick<Account, 'type'>) =>
 export const spendableCents = (
   account: Pick<Account, 'availableBalanceCents' | 'overdraftCents'>,
 ) => account.availableBalanceCents + account.overdraftCents;
+
+const TYPE_NAMES: Record<AccountType, Bilingual> = {
+  current: { it: 'Conto corrente', en: 'Current account' },
+  timeDeposit: { it: 'Conto deposito', en: 'Time deposit' },
+};
+
+export const accountName = (
+  account: Pick<Account, 'customName' | 'type'>,
+  language: Language,
+) => account.customName ?? TYPE_NAMES[account.type][language];
+
+export const accountColour = (account: Pick<Account, 'colour' | 'type'>) =>
+  account.colour ?? (account.type === 'current' ? 'blue' : 'amber');
+
+export const shortIban = (iban: string) =>
+  `${iban.slice(0, 2)}··\u00a0${iban.slice(-4)}`;

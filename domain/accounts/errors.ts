@@ -1,1 +1,6 @@
-export const accountsErrors = {};
+export const accountsErrors = {
+  periodReversed: 422,
+  amountRangeReversed: 422,
+  /** With `max`. */
+  statementTooLong: 422,
+};

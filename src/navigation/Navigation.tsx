@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { authScreens } from '../screens/auth/screens';
 import WelcomeScreen from '../screens/auth/WelcomeScreen';
 import ImpactScreen from '../screens/content/ImpactScreen';
 import { contentScreens } from '../screens/content/screens';
@@ -57,7 +58,7 @@ const Navigation = ({ signedIn }: { signedIn: boolean }) => {
           <Stack.Group navigationKey="guest">
             <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
             <Stack.Screen name="Impact" getComponent={() => ImpactScreen} />
-            {routesOf(contentScreens)}
+            {routesOf({ ...authScreens, ...contentScreens })}
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -6,6 +6,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { AuthParams } from '../screens/auth/params';
 import type { AreaParams } from './areaParams';
 
 export type TabParams = {
@@ -16,11 +17,12 @@ export type TabParams = {
   Impact: undefined;
 };
 
-export type RootParams = AreaParams & {
-  Welcome: undefined;
-  Impact: undefined;
-  Tabs: NavigatorScreenParams<TabParams> | undefined;
-};
+export type RootParams = AreaParams &
+  AuthParams & {
+    Welcome: undefined;
+    Impact: undefined;
+    Tabs: NavigatorScreenParams<TabParams> | undefined;
+  };
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<
   RootParams,

@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useReportActivity } from '../../hooks/useReportActivity';
 import {
   makeStyles,
   MAX_TEXT_SCALE,
@@ -17,10 +18,12 @@ export interface BareInputProps extends TextInputProps {
 const BareInput = ({ variant = 'body', style, ...rest }: BareInputProps) => {
   const { colours, dark, type } = useTheme();
   const styles = useStyles();
+  const reportActivity = useReportActivity();
   // A line height would push one line of text off centre on iOS.
   const { fontFamily, fontSize } = type[variant];
   return (
     <TextInput
+      onChange={() => reportActivity()}
       autoCorrect={false}
       keyboardAppearance={dark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_TEXT_SCALE[variant]}

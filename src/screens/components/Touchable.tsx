@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useReportActivity } from '../../hooks/useReportActivity';
 import { useOnline } from './contexts';
 
 export interface TouchableProps extends Omit<
@@ -18,11 +19,11 @@ export interface TouchableProps extends Omit<
 }
 
 // In a browser, Pressable takes the space bar on buttons alone.
-const pressOnSpace = (onPress?: () => void): object => ({
+const pressOnSpace = (press: () => void): object => ({
   onKeyDown(event: { key?: string; preventDefault(): void }) {
     if (event.key !== ' ') return;
     event.preventDefault();
-    onPress?.();
+    press();
   },
 });
 
@@ -41,17 +42,23 @@ const Touchable = ({
   ...rest
 }: TouchableProps) => {
   const blocked = useBlocked({ disabled, needsNetwork });
+  const reportActivity = useReportActivity();
+  const press = () => {
+    reportActivity();
+    onPress?.();
+  };
+
   return (
     <Pressable
       role={role}
       disabled={blocked}
-      onPress={() => onPress?.()}
+      onPress={press}
       style={({ pressed }) => [
         blocked && styles.blocked,
         style,
         pressed && styles.pressed,
       ]}
-      {...(role !== 'button' && !blocked && pressOnSpace(onPress))}
+      {...(role !== 'button' && !blocked && pressOnSpace(press))}
       {...rest}
     />
   );
