@@ -2,9 +2,11 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Device } from '../native/device';
 import { api } from './api/api';
 import { probeLostServer } from './connectionWatch';
+import { saveEnrolment } from './enrolment';
 import { keepTokenAlive, watchIdleness } from './idleWatch';
 import { keptAnswers } from './keptAnswers';
 import { syncPreferences } from './preferenceSync';
+import { syncProfile } from './profileSync';
 import { firstPreferences } from './reducers/preferences';
 import { createServices, type Services } from './services';
 import { followSession, resumeSession } from './session';
@@ -16,6 +18,8 @@ const LISTENERS = [
   keepTokenAlive,
   probeLostServer,
   syncPreferences,
+  syncProfile,
+  saveEnrolment,
 ];
 
 /** Synchronous, so that the first frame has its theme, language and cached balances. */

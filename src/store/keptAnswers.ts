@@ -6,9 +6,9 @@ import {
 } from '@reduxjs/toolkit';
 import type { InfiniteData } from '@reduxjs/toolkit/query/react';
 import type { KeyValueStore } from '../native/device';
-import { answersRestored, type CachedAnswers } from './api/api';
+import { answersRestored, api, type CachedAnswers } from './api/api';
 import type { CallMeta } from './api/baseQuery';
-import type { RootState } from './state';
+import type { AppThunk, RootState } from './state';
 import { EVERYONE, ownedSlot } from './storage';
 
 export const MAX_KEPT_ANSWERS = 60;
@@ -56,8 +56,22 @@ export function answerShelf(vault: KeyValueStore, owner: string) {
       }
       index.write(kept);
     },
+
+    clear() {
+      for (const { key } of entries()) place(key).remove();
+      index.remove();
+    },
   };
 }
+
+export const forgetAnswers =
+  (): AppThunk =>
+  (dispatch, _, { device, saved }) => {
+    for (const owner of [EVERYONE, saved.customer.read()?.id]) {
+      if (owner) answerShelf(device.vault, owner).clear();
+    }
+    dispatch(api.util.resetApiState());
+  };
 
 const isPaged = (data: unknown): data is InfiniteData<unknown, unknown> =>
   typeof data === 'object' && data !== null && 'pageParams' in data;

@@ -1,1 +1,7 @@
-export const authScreens = {};
+import LockedScreen from './LockedScreen';
+import SignInCodeScreen from './SignInCodeScreen';
+
+export const authScreens = {
+  SignInCode: () => SignInCodeScreen,
+  Locked: () => LockedScreen,
+};

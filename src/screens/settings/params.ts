@@ -1,3 +1,7 @@
 export type SettingsParams = {
   Settings: undefined;
+  Profile: undefined;
+  ChangePassword: undefined;
+  EnrolBiometrics: undefined;
+  EnrolledPhones: undefined;
 };

@@ -1,6 +1,6 @@
 import type { BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { Endpoint } from '../../../domain/api/endpoint';
-import type { Failure } from './failures';
+import type { Failure } from '../../helper/failure';
 import type { LocalState } from '../reducers';
 import {
   serverAnswered,

@@ -2,7 +2,7 @@ import axios, { AxiosError, isAxiosError, type AxiosResponse } from 'axios';
 import type { Endpoint } from '../../../domain/api/endpoint';
 import { isErrorCode } from '../../../domain/api/errorCodes';
 import type { ProblemBody } from '../../../domain/api/problem';
-import type { Failure } from './failures';
+import type { Failure } from '../../helper/failure';
 
 // Hermes has it, but React Native's types leave it out.
 declare const btoa: (binary: string) => string;

@@ -1,10 +1,4 @@
-import type { ErrorCode } from '../../../domain/api/errorCodes';
-import type { ProblemFacts } from '../../../domain/api/problem';
-
-/** What every failed call gives. */
-export type Failure = {
-  code: ErrorCode | 'offline' | 'timeout';
-} & ProblemFacts;
+import type { Failure } from '../../helper/failure';
 
 const UNCERTAIN: Failure['code'][] = [
   'timeout',

@@ -51,7 +51,10 @@ export const preferences = createSlice({
       state.amountsHidden = !state.amountsHidden;
     },
   },
-  selectors: { selectPreferences: state => state },
+  selectors: {
+    selectPreferences: state => state,
+    selectUnsentLanguage: state => state.unsent.language,
+  },
 });
 
 export const {
@@ -61,4 +64,5 @@ export const {
   customerChanged,
   amountsToggled,
 } = preferences.actions;
-export const { selectPreferences } = preferences.selectors;
+export const { selectPreferences, selectUnsentLanguage } =
+  preferences.selectors;

@@ -29,6 +29,9 @@ export const session = createSlice({
       ...initialState,
       endedBy: payload,
     }),
+    profileRefreshed(state, { payload }: PayloadAction<Customer>) {
+      state.customer = payload;
+    },
     idleWarningChanged(state, { payload }: PayloadAction<number | null>) {
       state.idleDeadline = payload;
     },
@@ -41,8 +44,12 @@ export const session = createSlice({
   },
 });
 
-export const { sessionOpened, sessionEnded, idleWarningChanged } =
-  session.actions;
+export const {
+  sessionOpened,
+  sessionEnded,
+  profileRefreshed,
+  idleWarningChanged,
+} = session.actions;
 export const {
   selectCustomer,
   selectSignedIn,

@@ -1,0 +1,23 @@
+import AppProviders from './src/AppProviders';
+import { useSignedIn } from './src/hooks/useCustomer';
+import type { Device } from './src/native/device';
+import Navigation from './src/navigation/Navigation';
+import IdleWarning from './src/screens/auth/IdleWarning';
+import PrivacyCover from './src/screens/auth/PrivacyCover';
+import ToastHost from './src/screens/components/ToastHost';
+import CrashBoundary from './src/screens/recovery/CrashBoundary';
+
+const Screens = () => <Navigation signedIn={useSignedIn()} />;
+
+const App = ({ device }: { device: Device }) => (
+  <AppProviders device={device}>
+    <CrashBoundary onCrash={device.reportError}>
+      <Screens />
+    </CrashBoundary>
+    <IdleWarning />
+    <ToastHost />
+    <PrivacyCover />
+  </AppProviders>
+);
+
+export default App;
