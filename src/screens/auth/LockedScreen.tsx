@@ -1,5 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
+import { MINUTE_MS } from '../../../domain/calendar/days';
 import { useFormat } from '../../helper/useFormat';
 import LockedArt from '../../images/LockedArt';
 import type { ScreenProps } from '../../navigation/routes';
@@ -7,6 +8,10 @@ import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
+
+/** The time is shown without seconds, and trying at that time must work. */
+const nextWholeMinute = (moment: string) =>
+  new Date(Math.ceil(Date.parse(moment) / MINUTE_MS) * MINUTE_MS).toISOString();
 
 const LockedScreen = ({ route, navigation }: ScreenProps<'Locked'>) => {
   const { t } = useTranslation();
@@ -35,7 +40,9 @@ const LockedScreen = ({ route, navigation }: ScreenProps<'Locked'>) => {
         illustration={LockedArt}
         title={
           lockedUntil
-            ? t('auth.locked.until', { time: format.time(lockedUntil) })
+            ? t('auth.locked.until', {
+                time: format.time(nextWholeMinute(lockedUntil)),
+              })
             : t('auth.locked.byBank')
         }
         message={t(lockedUntil ? 'auth.locked.why' : 'auth.locked.callUs')}
