@@ -1,7 +1,7 @@
 import { romeDay } from '../../domain/calendar/days';
 import type { Queries } from '../database/database';
 import { Problem } from '../http/Problem';
-import type { MovementWords } from './post';
+import { searchTextOf, type MovementWords } from './post';
 
 export interface Hold extends MovementWords {
   /** The id of the payment, order or application that the money is held for. */
@@ -20,8 +20,8 @@ export async function tryHold(db: Queries, hold: Hold) {
        returning id
      )
      insert into holds (id, account_id, amount_cents, description, counterparty, category,
-       operation_id, placed_on, placed_at)
-     select $1, id, $3, $4, $5, $6, $7, $8, $9 from covered`,
+       operation_id, placed_on, placed_at, search)
+     select $1, id, $3, $4, $5, $6, $7, $8, $9, $10 from covered`,
     [
       hold.id,
       hold.accountId,
@@ -32,6 +32,7 @@ export async function tryHold(db: Queries, hold: Hold) {
       hold.operationId,
       romeDay(hold.at),
       hold.at,
+      searchTextOf(hold),
     ],
   );
   return placed > 0;

@@ -62,6 +62,7 @@ create table holds (
   counterparty text,
   category text not null,
   operation_id uuid,
+  search text not null,
   placed_on date not null,
   placed_at timestamptz not null
 );

@@ -1,0 +1,39 @@
+import { nodeFileTrace } from '@vercel/nft';
+import { build } from 'esbuild';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+const ROOT = join(__dirname, '..');
+const PROGRAMS = ['main', 'migrate', 'reconcile'];
+
+/** Writes a folder that needs only Node: the three programs and the files that they load. */
+export async function buildServer(destination: string) {
+  // Packages are traced from inside the checkout, where they can be found.
+  const staging = await mkdtemp(join(ROOT, 'node_modules/.server-build-'));
+  await build({
+    entryPoints: PROGRAMS.map(name => join(ROOT, `server/${name}.ts`)),
+    outdir: staging,
+    bundle: true,
+    packages: 'external',
+    platform: 'node',
+    target: 'node20',
+  });
+  const { fileList } = await nodeFileTrace(
+    PROGRAMS.map(name => join(staging, `${name}.js`)),
+    { base: ROOT },
+  );
+
+  await rm(destination, { recursive: true, force: true });
+  await cp(staging, destination, { recursive: true });
+  await rm(staging, { recursive: true });
+  await cp(join(ROOT, 'server/migrations'), join(destination, 'migrations'), {
+    recursive: true,
+  });
+  await cp(join(ROOT, 'assets/fonts'), join(destination, 'fonts'), {
+    recursive: true,
+  });
+  for (const file of fileList) {
+    if (/^node_modules[\\/][^.]/.test(file))
+      await cp(join(ROOT, file), join(destination, file));
+  }
+}
