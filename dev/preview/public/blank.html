@@ -1,0 +1,4 @@
+<!doctype html>
+<!-- Tests fill local storage here before they start the app. -->
+<title>Limpida</title>
+<link rel="icon" href="data:," />

@@ -1,0 +1,69 @@
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
+import type { ScannableCode } from '../../dev/preview/sample';
+
+const WIDTH = 1280;
+const HEIGHT = 720;
+const BAR_HEIGHT = 200;
+const [BLACK, WHITE, NO_COLOUR] = [16, 235, 128];
+
+prepareZXingModule({
+  overrides: {
+    wasmBinary: readFileSync(
+      require.resolve('zxing-wasm/writer/zxing_writer.wasm'),
+    ).buffer,
+  },
+});
+
+const blankPicture = () => Buffer.alloc(WIDTH * HEIGHT, WHITE);
+
+async function pictureOf({ format, text }: ScannableCode) {
+  const { symbol, error } = await writeBarcode(text, { format });
+  if (error) throw new Error(error);
+  const linear = format === 'Code128';
+  const across = Math.floor(
+    (linear ? WIDTH * 0.9 : HEIGHT * 0.6) / symbol.width,
+  );
+  const down = linear ? BAR_HEIGHT : across;
+  const left = (WIDTH - symbol.width * across) >> 1;
+  const top = (HEIGHT - symbol.height * down) >> 1;
+
+  const picture = blankPicture();
+  symbol.data.forEach((shade, index) => {
+    if (shade) return;
+    const x = left + (index % symbol.width) * across;
+    const y = top + Math.floor(index / symbol.width) * down;
+    for (let row = y; row < y + down; row++)
+      picture.fill(BLACK, row * WIDTH + x, row * WIDTH + x + across);
+  });
+  return picture;
+}
+
+const oneFrameVideo = (picture: Buffer) =>
+  Buffer.concat([
+    Buffer.from(
+      `YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`,
+    ),
+    picture,
+    Buffer.alloc(picture.length / 2, NO_COLOUR),
+  ]);
+
+/** A video file that Chromium plays as its webcam, reading it anew for each frame. */
+export function createFakeCamera(file: string) {
+  mkdirSync(dirname(file), { recursive: true });
+  writeFileSync(file, oneFrameVideo(blankPicture()));
+  return {
+    chromiumArgs: [
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${file}`,
+    ],
+    async show(code?: ScannableCode) {
+      const picture = code ? await pictureOf(code) : blankPicture();
+      // Written in place, since Chromium may have the file open.
+      writeFileSync(file, oneFrameVideo(picture), { flag: 'r+' });
+    },
+  };
+}
+
+export type FakeCamera = ReturnType<typeof createFakeCamera>;
