@@ -49,13 +49,16 @@ export interface Camera {
   Scanner: ComponentType<ScannerProps>;
 }
 
-export interface PdfViewerProps {
-  base64: string;
-  label: string;
+export interface PdfEvents {
   onLoad(): void;
   onError(): void;
   /** The reader scrolled or turned a page, which counts as activity. */
   onRead(): void;
+}
+
+export interface PdfViewerProps extends PdfEvents {
+  base64: string;
+  label: string;
 }
 
 export interface DatePickerProps {

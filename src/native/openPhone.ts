@@ -1,0 +1,48 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { Linking, Platform } from 'react-native';
+import { biometrics } from './biometrics';
+import { APP_VERSION, SERVER_URL } from './buildSettings';
+import { camera } from './camera';
+import { reportError } from './crashReports';
+import DatePicker from './DatePicker';
+import type { Device } from './device';
+import { removeFiles } from './files';
+import { secret } from './keychain';
+import { loadedOnUse } from './loadedOnUse';
+import { networkWatcher } from './network';
+import { protectScreen } from './protectScreen';
+import { shareFile, shareText } from './share';
+import { openStorage } from './storage';
+
+const modelName = () =>
+  Platform.OS === 'android'
+    ? `${Platform.constants.Manufacturer} ${Platform.constants.Model}`
+    : 'iPhone';
+
+const systemLanguage = () =>
+  new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('en')
+    ? 'en'
+    : 'it';
+
+/** The real Device. */
+export const openPhone = async (): Promise<Device> => ({
+  serverUrl: SERVER_URL,
+  appVersion: APP_VERSION,
+  name: modelName(),
+  language: systemLanguage(),
+  ...(await openStorage()),
+  token: secret('token'),
+  biometrics,
+  camera,
+  DatePicker,
+  PdfViewer: loadedOnUse(() => import('./PdfViewer')),
+  LineChart: loadedOnUse(() => import('./LineChart')),
+  shareFile,
+  shareText,
+  copyText: text => Clipboard.setString(text),
+  removeFiles,
+  watchNetwork: networkWatcher(SERVER_URL),
+  protectScreen,
+  openSettings: () => void Linking.openSettings().catch(reportError),
+  reportError,
+});
