@@ -1,4 +1,5 @@
 import type { RequestHandler, Router } from 'express';
+import { setTimeout } from 'node:timers';
 import type { GatewayName } from '../../server/gateways/gateway';
 
 export const FAULT_MODES = [

@@ -28,10 +28,10 @@ export async function startTestBank(options: TestBankOptions = {}) {
       REQUESTS_PER_MINUTE: '1000000',
       ...options.environment,
     },
+    beforeOpening: options.demo ? loadDemo : undefined,
     clock,
     log: options.log ?? createLog('error'),
   });
-  if (options.demo) await loadDemo(bank);
 
   return {
     ...bank,

@@ -13,12 +13,12 @@ export type AmountFault =
   | 'amountTooLarge';
 
 const CURRENCY = /^(?:€|euro?) ?| ?(?:€|euros?|eur)$/gi;
-const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+export const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED =
   /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 
-function splitDigits(text: string) {
+export function splitDigits(text: string) {
   const plain = PLAIN.exec(text);
   if (plain) return { euros: plain[1] ?? '', decimals: plain[2] ?? '' };
   const grouped = GROUPED.exec(text);
