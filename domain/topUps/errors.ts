@@ -1,1 +1,5 @@
-export const topUpsErrors = {};
+export const topUpsErrors = {
+  cutNotOffered: 422,
+  operatorUnknown: 422,
+  operatorOutOfService: 422,
+};

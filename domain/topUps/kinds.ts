@@ -1,1 +1,3 @@
-export const topUpsKinds = {};
+import { topUp } from './topUp';
+
+export const topUpsKinds = { topUp };

@@ -1,1 +1,3 @@
-export const topUpsHandlers = {};
+import { topUp } from './topUp';
+
+export const topUpsHandlers = { topUp };
