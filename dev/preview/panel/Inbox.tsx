@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { Sms } from '../../simulator/sms?limit=20';
+import type { Sms } from '../../simulator/sms';
 import Copyable from './Copyable';
 
 const POLL_MS = 1000;
@@ -9,7 +9,7 @@ const Inbox = () => {
 
   useEffect(() => {
     const read = () =>
-      fetch('/simulator/sms')
+      fetch('/simulator/sms?limit=20')
         .then(response => response.json())
         .then(
           ({ items }) => setMessages(items),
