@@ -37,6 +37,7 @@ export const isFinal = (failure: Failure) =>
 export const isSlip = ({ code }: Failure) =>
   code === 'wrongCode' ||
   code === 'wrongSignature' ||
+  code === 'biometricsNotEnrolled' ||
   code === 'challengeExpired' ||
   code === 'tooManyCodes' ||
   code === 'tooManyRequests';
