@@ -37,7 +37,7 @@ export const words: typeof italian.words = {
   },
   code: {
     label: 'One-time code',
-    sentTo: 'Code sent to ••• {{ending}}',
+    sentTo: 'Code sent to •••\u00a0{{ending}}',
     validFor: {
       payment: 'Valid for this payment only',
       order: 'Valid for this order only',
@@ -48,7 +48,7 @@ export const words: typeof italian.words = {
     expired: 'The code has expired',
     askAgain: 'Ask for a new one to carry on.',
     resend: 'Send a new code',
-    resendIn: 'New code in {{time}}',
+    resendIn: 'You can ask for another in {{time}}',
     useInstead: 'Use a code by SMS',
     unanswered:
       'The bank didn’t answer, so we don’t know the outcome yet. You can confirm again: nothing is done twice.',

@@ -35,7 +35,7 @@ export const words = {
   },
   code: {
     label: 'Codice monouso',
-    sentTo: 'Codice inviato al ••• {{ending}}',
+    sentTo: 'Codice inviato al •••\u00a0{{ending}}',
     validFor: {
       payment: 'Vale solo per questo pagamento',
       order: 'Vale solo per questo ordine',
@@ -46,7 +46,7 @@ export const words = {
     expired: 'Il codice è scaduto',
     askAgain: 'Chiedine uno nuovo per continuare.',
     resend: 'Invia un nuovo codice',
-    resendIn: 'Nuovo codice tra {{time}}',
+    resendIn: 'Puoi chiederne un altro tra {{time}}',
     useInstead: 'Usa un codice via SMS',
     unanswered:
       'La banca non ha risposto, quindi non conosciamo ancora l’esito. Puoi confermare di nuovo: nulla viene eseguito due volte.',

@@ -47,11 +47,15 @@ const SignInCodeScreen = ({ route, navigation }: ScreenProps<'SignInCode'>) => {
     },
   });
 
+  // Once the server has dropped this sign-in, only the password starts another.
+  const over =
+    authorisation.closed || authorisation.failure?.code === 'challengeInvalid';
+
   return (
     <Screen
       title={t('auth.signIn.title')}
       footer={
-        authorisation.closed ? (
+        over ? (
           <Button
             label={t('auth.signIn.again')}
             onPress={() => navigation.goBack()}

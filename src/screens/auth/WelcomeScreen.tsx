@@ -42,7 +42,6 @@ const WelcomeScreen = () => {
       <ServiceNotices />
       <View>
         <Button
-          compact
           variant="text"
           label={t('auth.welcome.explore')}
           onPress={() => navigation.navigate('Impact')}
@@ -70,7 +69,7 @@ const WelcomeScreen = () => {
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', gap: space.xs },
-  roomy: { paddingTop: space.xxl, paddingBottom: space.xl },
+  roomy: { paddingTop: space.xxl * 2, paddingBottom: space.xxl },
   languages: { marginTop: 'auto' },
 });
 

@@ -19,7 +19,7 @@ const AuthorisationButtons = ({ authorisation, label }: Props) => {
 
   const during = (step: typeof running, ready = true) => ({
     loading: running === step,
-    disabled: running !== step && (busy || !enabled || !ready),
+    disabled: busy || !enabled || !ready,
     needsNetwork: true,
   });
   const sendCode = { ...during('sending'), onPress: authorisation.sendCode };

@@ -14,6 +14,8 @@ import type { Authorisation } from './useAuthorisation';
 /** A new code voids the last, so the first SMS is given time to arrive. */
 const RESEND_AFTER_MS = 30_000;
 
+const ABOUT_THE_CODE = ['wrongCode', 'challengeExpired'];
+
 export type Purpose = 'payment' | 'order' | 'signature' | 'change' | 'signIn';
 
 interface Props {
@@ -59,22 +61,24 @@ const CodeCard = ({ authorisation, sent, purpose }: Props) => {
           autoFocus={purpose === 'signIn'}
         />
       )}
-      {failure && failure.code !== 'challengeExpired' && (
+      {failure && !(expired && ABOUT_THE_CODE.includes(failure.code)) && (
         <Notice tone="error" message={errorText(failure)} />
       )}
-      <Button
-        compact
-        variant={expired ? 'outlined' : 'text'}
-        label={
-          secondsToResend > 0
-            ? t('auth.code.resendIn', { time: asClock(secondsToResend) })
-            : t('auth.code.resend')
-        }
-        onPress={authorisation.sendCode}
-        loading={running === 'sending'}
-        disabled={busy || secondsToResend > 0}
-        needsNetwork
-      />
+      {secondsToResend > 0 ? (
+        <Text variant="caption" tone="muted" align="center">
+          {t('auth.code.resendIn', { time: asClock(secondsToResend) })}
+        </Text>
+      ) : (
+        <Button
+          compact
+          variant={expired ? 'outlined' : 'text'}
+          label={t('auth.code.resend')}
+          onPress={authorisation.sendCode}
+          loading={running === 'sending'}
+          disabled={busy}
+          needsNetwork
+        />
+      )}
     </Card>
   );
 };
