@@ -5,9 +5,7 @@ import { romeDay } from '../../domain/calendar/days';
 import { Problem } from '../http/Problem';
 import { post } from '../ledger/post';
 import type { Services } from '../services';
-
-export const MOVEMENT_COLUMNS = `id::text, account_id, booking_date, value_date, amount_cents,
-  description, counterparty, category, operation_id, false as pending`;
+import { BOOKED, MOVEMENT_COLUMNS } from './movementSql';
 
 /** Books what has already happened on another channel, so funds are not checked. */
 export async function bookMovement(
@@ -41,7 +39,7 @@ export async function bookMovement(
   });
 
   const movement = await db.find<Movement>(
-    `select ${MOVEMENT_COLUMNS} from entries where posting_key = $1 and leg = 0`,
+    `select ${MOVEMENT_COLUMNS} from ${BOOKED} where posting_key = $1 and leg = 0`,
     [key],
   );
   const asRequested = Object.entries(body).every(

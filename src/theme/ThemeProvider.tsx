@@ -1,5 +1,10 @@
 import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+  ThemeProvider as PaperThemeProvider,
+} from 'react-native-paper';
 import type { Accent, ThemeChoice } from '../../domain/customers/customer';
 import { coloursFor } from './colours';
 import { typeFor } from './type';
@@ -21,6 +26,12 @@ const buildTheme = (
 });
 
 export type Theme = ReturnType<typeof buildTheme>;
+
+function paperThemeOf({ dark, colours }: Theme) {
+  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  const own = { primary: colours.accent, outlineVariant: colours.divider };
+  return { ...base, colors: { ...base.colors, ...own } };
+}
 
 /** Enlarges text where the host has no text size of its own to follow. */
 export const TextScaleContext = createContext(1);
@@ -44,7 +55,12 @@ export const ThemeProvider = ({ theme, accent, children }: Props) => {
     () => buildTheme(dark, accent, textScale, fontScale),
     [dark, accent, textScale, fontScale],
   );
-  return <ThemeContext value={value}>{children}</ThemeContext>;
+  const paperTheme = useMemo(() => paperThemeOf(value), [value]);
+  return (
+    <ThemeContext value={value}>
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+    </ThemeContext>
+  );
 };
 
 /** Gives a hook whose styles are built once per theme, however many rows use them. */

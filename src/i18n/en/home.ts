@@ -16,7 +16,7 @@ export const words: typeof italian.words = {
     receive: 'Receive',
   },
   latest: 'Latest movements',
-  allMovements: 'See all movements of {{account}}',
+  allMovements: 'See all movements',
   allHidden: 'All your accounts are hidden',
   allHiddenHint: 'Choose which ones to show here and when you make a payment.',
 };

@@ -14,7 +14,7 @@ export const words = {
     receive: 'Ricevi',
   },
   latest: 'Ultimi movimenti',
-  allMovements: 'Tutti i movimenti di {{account}}',
+  allMovements: 'Tutti i movimenti',
   allHidden: 'Tutti i tuoi conti sono nascosti',
   allHiddenHint: 'Scegli quali mostrare qui e quando fai un pagamento.',
 };

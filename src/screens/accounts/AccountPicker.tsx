@@ -16,9 +16,17 @@ interface Props {
   value: string | undefined;
   onChange(accountId: string): void;
   label?: string;
+  /** For a screen that is held out to other people. */
+  withoutBalances?: boolean;
 }
 
-const AccountPicker = ({ accounts, value, onChange, label }: Props) => {
+const AccountPicker = ({
+  accounts,
+  value,
+  onChange,
+  label,
+  withoutBalances,
+}: Props) => {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const styles = useStyles();
@@ -27,6 +35,8 @@ const AccountPicker = ({ accounts, value, onChange, label }: Props) => {
   const title = label ?? t('accounts.fromAccount');
   const chosen = accounts.find(account => account.id === value);
   const hasChoice = accounts.some(account => account !== chosen);
+  const balanceOf = (account: Account) =>
+    !withoutBalances && <Amount cents={account.availableBalanceCents} />;
 
   return (
     <>
@@ -44,7 +54,7 @@ const AccountPicker = ({ accounts, value, onChange, label }: Props) => {
               {chosen ? nameOf(chosen) : t('common.choose')}
             </Text>
           </View>
-          {chosen && <Amount cents={chosen.availableBalanceCents} />}
+          {chosen && balanceOf(chosen)}
         </View>
         {hasChoice && <ChevronDown size={18} color={colours.muted} />}
       </Card>
@@ -56,7 +66,7 @@ const AccountPicker = ({ accounts, value, onChange, label }: Props) => {
           label: nameOf(account),
           detail: shortIban(account.iban),
           leading: <AccountDot account={account} />,
-          trailing: <Amount cents={account.availableBalanceCents} />,
+          trailing: balanceOf(account),
         }))}
         value={value}
         onChange={onChange}

@@ -1,18 +1,10 @@
-import { View } from 'react-native';
-import { useTheme } from '../../theme';
+import { Divider as PaperDivider } from 'react-native-paper';
 
-const Divider = ({ inset = 0 }: { inset?: number }) => {
-  const { colours } = useTheme();
-  return (
-    <View
-      style={{
-        height: 1,
-        marginHorizontal: inset,
-        alignSelf: 'stretch',
-        backgroundColor: colours.divider,
-      }}
-    />
-  );
-};
+const Divider = ({ inset = 0 }: { inset?: number }) => (
+  <PaperDivider
+    bold
+    style={{ alignSelf: 'stretch', marginHorizontal: inset }}
+  />
+);
 
 export default Divider;

@@ -1,12 +1,9 @@
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
-import { makeStyles, radius } from '../../theme';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { useReportActivity } from '../../hooks/useReportActivity';
+import { radius, space, useTheme } from '../../theme';
 import ListRow, { type ListRowProps } from './ListRow';
-
-const TRAVEL = 20;
+import { useBlocked } from './Touchable';
 
 interface Props extends Pick<
   ListRowProps,
@@ -16,46 +13,48 @@ interface Props extends Pick<
   onChange(value: boolean): void;
 }
 
-/** The whole row is the switch, so that it is one large target with one name. */
 const SwitchRow = ({ value, onChange, ...row }: Props) => {
-  const styles = useStyles();
-  const slide = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(value ? TRAVEL : 0, { duration: 140 }) },
-    ],
-  }));
+  const { colours } = useTheme();
+  const reportActivity = useReportActivity();
+  const blocked = useBlocked(row);
+  const track = colours[blocked ? 'divider' : value ? 'accent' : 'border'];
   return (
     <ListRow
-      role="switch"
-      aria-checked={value}
-      onPress={() => onChange(!value)}
+      {...row}
       accessory={
-        <View style={[styles.track, value && styles.trackOn]}>
-          <Animated.View
-            style={[styles.thumb, value && styles.thumbOn, slide]}
+        <View
+          style={
+            Platform.OS === 'web' && [
+              inBrowser.track,
+              { backgroundColor: track },
+            ]
+          }
+        >
+          <Switch
+            aria-label={row.title}
+            value={value}
+            disabled={blocked}
+            hitSlop={space.sm}
+            color={colours.onAccent}
+            thumbColor={value ? colours.onAccent : colours.onTile}
+            trackColor={{ false: track, true: track }}
+            ios_backgroundColor={track}
+            onValueChange={next => {
+              reportActivity();
+              onChange(next);
+            }}
+            style={Platform.OS === 'web' && inBrowser.control}
           />
         </View>
       }
-      {...row}
     />
   );
 };
 
 export default SwitchRow;
 
-const useStyles = makeStyles(({ colours }) => ({
-  track: {
-    width: 30 + TRAVEL,
-    padding: 3,
-    borderRadius: radius.pill,
-    backgroundColor: colours.border,
-  },
-  trackOn: { backgroundColor: colours.accent },
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: radius.pill,
-    backgroundColor: colours.onTile,
-  },
-  thumbOn: { backgroundColor: colours.onAccent },
-}));
+// A browser has no switch of its own, so there it is given a phone's size and shape.
+const inBrowser = StyleSheet.create({
+  track: { padding: 3, borderRadius: radius.pill },
+  control: { height: 24 },
+});

@@ -1,0 +1,82 @@
+import type { Movement } from '../../domain/accounts/movement';
+import type { MovementFilter } from '../../domain/accounts/movementFilter';
+import { DEFAULT_PAGE_SIZE } from '../../domain/api/schemas';
+import { isDay } from '../../domain/calendar/days';
+import type { Queries } from '../database/database';
+import { Problem } from '../http/Problem';
+import { findAccount } from './accounts';
+import {
+  BOOKED,
+  conditionsOf,
+  MOVEMENT_COLUMNS,
+  PENDING,
+  type Bind,
+} from './movementSql';
+
+export interface OwnedAccount {
+  customerId: string;
+  accountId: string;
+}
+
+type PageRequest = MovementFilter & { cursor?: string; limit?: number };
+type Row = Movement & { position: number };
+
+/** A cursor is the place of the last row read, so newer rows cannot shift a page. */
+const cursorOf = (row: Row) => `${row.bookingDate}_${row.position}_${row.id}`;
+
+const BEFORE_FIRST_ROW = '2999-12-31_0_0';
+
+function readCursor(cursor: string) {
+  const [, day = '', position, id] =
+    /^([\d-]{10})_(\d{1,16})_([\da-f-]{1,36})$/.exec(cursor) ?? [];
+  if (!isDay(day)) throw Problem.at('cursor', 'invalid');
+  return [day, position, id];
+}
+
+export async function pageMovements(
+  db: Queries,
+  { customerId, accountId }: OwnedAccount,
+  {
+    cursor = BEFORE_FIRST_ROW,
+    limit = DEFAULT_PAGE_SIZE,
+    ...filter
+  }: PageRequest,
+) {
+  const values: unknown[] = [
+    customerId,
+    accountId,
+    ...readCursor(cursor),
+    limit + 1,
+  ];
+  const bind: Bind = value => `$${values.push(value)}`;
+  const conditions = conditionsOf(filter, bind);
+  if (filter.status)
+    conditions.push(`pending = ${bind(filter.status === 'pending')}`);
+  const filtered = conditions.length > 0;
+  const wanted = ['account_id = $2', ...conditions].join(' and ');
+
+  const bookedPage = `from ${BOOKED}
+    where ${wanted} and (booking_date, position) < ($3, $4)
+    order by booking_date desc, position desc limit $6`;
+  const booked = filtered
+    ? `from ${BOOKED} where id = any(array(select id ${bookedPage}))`
+    : bookedPage;
+  const sql = `
+    select * from (
+      (select ${MOVEMENT_COLUMNS}, position ${booked})
+      union all
+      select ${MOVEMENT_COLUMNS}, position from ${PENDING}
+      where ${wanted} and (booking_date, position, id::text) < ($3, $4, $5)
+    ) movements
+    where exists (select from accounts where id = $2 and customer_id = $1)
+    order by booking_date desc, position desc, id desc limit $6`;
+
+  const rows = await (filtered ? db.unprepared : db.all)<Row>(sql, values);
+  if (rows.length === 0) await findAccount(db, customerId, accountId);
+
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map(({ position, ...movement }) => movement),
+    nextCursor: last && cursorOf(last),
+  };
+}
