@@ -1,1 +1,5 @@
-export const quickRepeatErrors = {};
+export const quickRepeatErrors = {
+  notRepeatable: 422,
+  /** With `max`. */
+  quickRepeatsFull: 409,
+};

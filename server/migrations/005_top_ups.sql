@@ -38,6 +38,7 @@ create table quick_repeats (
   customer_id uuid not null references customers,
   account_id uuid not null references accounts,
   fingerprint bytea not null,
+  destination text,
   label text not null,
   kind text not null,
   payload jsonb not null,
