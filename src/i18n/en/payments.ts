@@ -1,5 +1,145 @@
 import type * as italian from '../it/payments';
 
-export const words: typeof italian.words = {};
+export const words: typeof italian.words = {
+  title: 'Pay',
+  hub: {
+    scan: 'Scan a code',
+    scanDetail: 'pagoPA, CBILL, slips, MAV, RAV',
+    send: 'Send money',
+    taxes: 'Taxes and notices',
+    slips: 'Slips and debits',
+    instantTransfer: 'Instant',
+    transfer: 'Transfer',
+    topUp: 'Top-up',
+    f24: 'F24',
+    vehicleTax: 'Vehicle tax',
+    cbill: 'CBILL, MAV, RAV',
+    postalSlip: 'Postal slip',
+    arrowSlip: 'Arrow slip',
+    riba: 'RiBa and direct debits',
+    listDetail: 'Scheduled, pending and past',
+    quickRepeatDetail: 'The payments you have saved',
+  },
+  remainingToday: 'You can still send {{amount}} today',
+  noAccount: {
+    title: 'No account to pay from',
+    message:
+      'Paying needs a current account that is not hidden. If you have hidden one, show it again.',
+    action: 'Go to your accounts',
+  },
+  amountTo: '{{amount}} to {{payee}}',
+  executionDate: 'Execution date',
+  fees: 'Fees',
+  providerReference: 'Operator’s ref.',
+  availableBalance: 'Available balance',
+  shareReceipt: 'Share receipt',
+  shareSummary: 'Share summary',
+  editAndRetry: 'Edit and try again',
+  repeat: 'Repeat this payment',
+  review: {
+    title: 'Review and authorise',
+    send: 'Send {{amount}}',
+    pay: 'Pay {{amount}}',
+    duplicateTitle: 'You may have done this already',
+    duplicate:
+      'You already ordered {{amount}} to {{payee}} ({{moment}}). Go on only if you mean to pay again.',
+  },
+  unseen: {
+    first: 'You had already authorised this payment. Here is how it went.',
+  },
+  outcome: {
+    title: 'Outcome',
+    transfer: {
+      sending: 'Transfer on its way',
+      pending: 'Transfer pending',
+      scheduled: 'Transfer scheduled',
+      executed: 'Transfer executed',
+      returned: 'Transfer returned',
+      cancelled: 'Transfer cancelled',
+      rejected: 'Transfer not executed',
+    },
+    topUp: {
+      sending: 'Top-up on its way',
+      pending: 'Top-up pending',
+      scheduled: 'Top-up scheduled',
+      executed: 'Top-up executed',
+      returned: 'Top-up returned',
+      cancelled: 'Top-up cancelled',
+      rejected: 'Top-up not executed',
+    },
+    payment: {
+      sending: 'Payment on its way',
+      pending: 'Payment pending',
+      scheduled: 'Payment scheduled',
+      executed: 'Payment executed',
+      returned: 'Payment returned',
+      cancelled: 'Payment cancelled',
+      rejected: 'Payment not executed',
+    },
+  },
+  money: {
+    dueLater: 'To be debited on {{day}}',
+    setAside: 'It leaves on {{day}}',
+    held: 'Do not repeat the payment',
+    released: 'Do not pay again',
+    returned: 'The money is back in your account',
+    notCharged: 'You have not been charged',
+  },
+  next: {
+    dueLater:
+      'Until then the money stays available and you can cancel. The balance must cover it on the day.',
+    setAside:
+      'That is the next working day. The amount has already left your available balance.',
+    held: 'No confirmation has come yet. The amount is set aside and we keep asking: if the payment is refused, it is available again at once.',
+    released:
+      'The payee’s bank has not answered yet. The money is available again, but may still be debited if the transfer is accepted.',
+  },
+  steps: {
+    prepared: 'Details checked',
+    verified: 'Payee verified',
+    warningAccepted: 'Name warning accepted',
+    authorised: 'Authorised by you',
+    waiting: 'Waiting for confirmation',
+    transfer: 'Credited to the payee',
+    sentToBank: 'Sent to the payee',
+    topUp: 'Credit added',
+    payment: 'Paid to the payee',
+    returned: 'Sent back by their bank',
+  },
+  cancel: {
+    action: 'Cancel the payment',
+    title: 'Cancel this payment?',
+    message: '{{amount}} to {{payee}} will not be sent on {{day}}.',
+    confirm: 'Yes, cancel it',
+    keep: 'No, keep it',
+  },
+  list: {
+    title: 'Your payments',
+    scheduled: 'Scheduled',
+    pending: 'In progress',
+    past: 'Past',
+    emptyTitle: 'No payments yet',
+    emptyMessage:
+      'Payments that you make in the app appear here, with their status and receipt.',
+    emptyAction: 'Make a payment',
+  },
+};
 
-export const errors: typeof italian.errors = {};
+export const errors: typeof italian.errors = {
+  insufficientFunds:
+    'The balance is too low: you can spend {{remainingCents}} from this account, fees included.',
+  transferCapExceeded:
+    'The limit for one transfer is {{limitCents}}. In all, you can still send {{remainingCents}} today.',
+  dailyCapExceeded:
+    'This is over the daily limit of {{limitCents}}. You can still send {{remainingCents}} today.',
+  accountCannotPay:
+    'This account can’t make payments. Choose a current account.',
+  dateTooFar: 'Choose a date within a year from today.',
+  dateNotAllowed: 'This payment can’t be scheduled: it leaves today.',
+  alreadyPaid: 'This has been paid already, or is being paid now.',
+  operationNotOpen: 'This payment has already been authorised or cancelled.',
+  operationExpired:
+    'Too much time has passed. Go back and confirm the details again.',
+  operationNotCancellable:
+    'The payment has already left and can no longer be cancelled.',
+};

@@ -1,18 +1,19 @@
 import type { OperationKind } from '../../../../domain/payments/operation';
 
+export interface Prefill {
+  payload: object;
+  amountCents?: number;
+  accountId?: string;
+}
+
 /** Opens a payment form, filled in from a scan, a saved payment or an earlier one. */
 export interface FormParams {
   kind: OperationKind;
-  prefill?: {
-    payload: object;
-    amountCents?: number;
-    accountId?: string;
-    quickRepeatId?: string;
-  };
+  prefill?: Prefill;
 }
 
 export type CheckoutParams = {
-  Review: { operationId: string };
-  Outcome: { operationId: string };
+  Review: { operationId: string; draftName: string };
+  Outcome: { operationId: string; afterReview?: boolean };
   Payments: undefined;
 };

@@ -1,1 +1,9 @@
-export const checkoutScreens = {};
+import OutcomeScreen from './OutcomeScreen';
+import PaymentsScreen from './PaymentsScreen';
+import ReviewScreen from './ReviewScreen';
+
+export const checkoutScreens = {
+  Review: () => ReviewScreen,
+  Outcome: () => OutcomeScreen,
+  Payments: () => PaymentsScreen,
+};

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { KIND_RULES } from '../../../../domain/payments/kinds';
+import type { QuickRepeat } from '../../../../domain/quickRepeat/quickRepeat';
+import { useFormat } from '../../../helper/useFormat';
+import { useLanguage } from '../../../i18n/useLanguage';
+import Amount from '../../components/Amount';
+import ListRow, { type ListRowProps } from '../../components/ListRow';
+import Text from '../../components/Text';
+import { KIND_LOOKS } from '../checkout/kindLooks';
+
+type Props = { item: QuickRepeat } & Omit<ListRowProps, 'title'>;
+
+const QuickRepeatRow = ({ item, ...row }: Props) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const language = useLanguage();
+  const { kind, label, payee } = item;
+  return (
+    <ListRow
+      {...row}
+      icon={KIND_LOOKS[kind].icon}
+      title={label}
+      titleLines={2}
+      subtitle={payee === label ? KIND_RULES[kind].title[language] : payee}
+      trailing={<Amount cents={item.amountCents} />}
+    >
+      <Text variant="caption" tone="muted">
+        {t('quickRepeat.uses', {
+          count: item.useCount,
+          day: format.relativeDay(item.lastUsedAt),
+        })}
+      </Text>
+    </ListRow>
+  );
+};
+
+export default QuickRepeatRow;
