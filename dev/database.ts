@@ -1,7 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
-import { join } from 'node:path';
 import { escapeIdentifier } from 'pg';
 import { openDatabase, type Queries } from '../server/database/database';
 import { migrate } from '../server/database/migrate';
@@ -53,7 +52,7 @@ export const createDatabaseIfMissing = (url: string) =>
 
 export async function prepareDatabase(url: string) {
   await createDatabaseIfMissing(url);
-  await migrate(url, join(__dirname, '../server/migrations'));
+  await migrate(url);
 }
 
 /** The address of a database that does not exist yet, on the development server. */

@@ -2,6 +2,7 @@ import { nodeFileTrace } from '@vercel/nft';
 import { build } from 'esbuild';
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { FONTS_FOLDER, MIGRATIONS_FOLDER } from '../server/folders';
 
 const ROOT = join(__dirname, '..');
 const PROGRAMS = ['main', 'migrate', 'reconcile'];
@@ -24,12 +25,12 @@ export async function buildServer(destination: string) {
   );
 
   await rm(destination, { recursive: true, force: true });
-  await cp(staging, destination, { recursive: true });
+  await cp(staging, join(destination, 'bin'), { recursive: true });
   await rm(staging, { recursive: true });
-  await cp(join(ROOT, 'server/migrations'), join(destination, 'migrations'), {
+  await cp(MIGRATIONS_FOLDER, join(destination, 'bin/migrations'), {
     recursive: true,
   });
-  await cp(join(ROOT, 'assets/fonts'), join(destination, 'fonts'), {
+  await cp(FONTS_FOLDER, join(destination, 'assets/fonts'), {
     recursive: true,
   });
   for (const file of fileList) {

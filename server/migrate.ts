@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import { openDatabase } from './database/database';
 import { migrate } from './database/migrate';
 import { createLog } from './log';
@@ -8,7 +7,7 @@ import { exitWithReason } from './StartupError';
 async function main() {
   const url = readDatabaseUrl(process.env);
   const db = await openDatabase(url, 1, createLog('warn'));
-  const applied = await migrate(url, join(__dirname, 'migrations'));
+  const applied = await migrate(url);
   await db.close();
   console.log(
     applied.length

@@ -75,7 +75,7 @@ export async function startSimulator({
     linkTo: (bank: BankLink) => void (link = bank),
     async stop() {
       const stopped = http.stop();
-      http.dropConnections();
+      http.server.closeAllConnections();
       await stopped;
     },
   };

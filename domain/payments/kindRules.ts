@@ -11,7 +11,7 @@ export interface Fact {
 
 type Described<Payload, Details> = Pick<
   Operation<Payload, Details>,
-  'payload' | 'details' | 'amountCents'
+  'payload' | 'details' | 'amountCents' | 'executionDate'
 >;
 
 /** What the app and the server both need to know about one kind of payment. */

@@ -1,10 +1,11 @@
 import { runner } from 'node-pg-migrate';
+import { MIGRATIONS_FOLDER } from '../folders';
 
 /** Applies what is missing. A second process waits on the lock, then finds nothing to do. */
-export async function migrate(databaseUrl: string, directory: string) {
+export async function migrate(databaseUrl: string) {
   const applied = await runner({
     databaseUrl,
-    dir: directory,
+    dir: MIGRATIONS_FOLDER,
     direction: 'up',
     migrationsTable: 'migrations',
     advisoryLockMode: 'wait',

@@ -23,6 +23,7 @@ export async function listen(
   });
 
   return {
+    server,
     url: `http://${host === '0.0.0.0' ? '127.0.0.1' : host}:${(server.address() as AddressInfo).port}`,
     /** Lets the requests under way finish. */
     async stop() {
@@ -33,6 +34,5 @@ export async function listen(
       await once(server.close(), 'close');
       clearInterval(draining);
     },
-    dropConnections: () => server.closeAllConnections(),
   };
 }
