@@ -1,1 +1,6 @@
-export const collectionsErrors = {};
+export const collectionsErrors = {
+  ribaPaid: 409,
+  ribaRefused: 409,
+  ribaExpired: 409,
+  mandateRevoked: 409,
+};

@@ -1,1 +1,3 @@
-export const collectionsKinds = {};
+import { riba } from './riba';
+
+export const collectionsKinds = { riba };

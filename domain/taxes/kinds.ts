@@ -1,1 +1,4 @@
-export const taxesKinds = {};
+import { f24 } from './f24';
+import { vehicleTax } from './vehicleTax';
+
+export const taxesKinds = { f24, vehicleTax };

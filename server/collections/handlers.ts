@@ -1,1 +1,3 @@
-export const collectionsHandlers = {};
+import { riba } from './riba';
+
+export const collectionsHandlers = { riba };

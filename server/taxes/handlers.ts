@@ -1,1 +1,4 @@
-export const taxesHandlers = {};
+import { f24 } from './f24';
+import { vehicleTax } from './vehicleTax';
+
+export const taxesHandlers = { f24, vehicleTax };

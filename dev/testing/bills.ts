@@ -1,0 +1,41 @@
+import type { InputOf } from '../../domain/api/endpoint';
+import { addDays, romeDay } from '../../domain/calendar/days';
+import {
+  presentRibaBill,
+  registerMandate,
+} from '../../domain/collections/backoffice';
+import type { TestBank } from './testBank';
+
+let serial = 1_000_000_000;
+
+export const presentBill = (
+  bank: TestBank,
+  { accountId }: { accountId: string },
+  changes?: Partial<InputOf<typeof presentRibaBill>['body']>,
+) =>
+  bank.backoffice.call(presentRibaBill, {
+    body: {
+      accountId,
+      number: String(++serial),
+      creditor: 'Vivaio Zanon',
+      creditorTaxCode: '04118270281',
+      description: 'Fattura 31',
+      amountCents: 12_000,
+      dueDate: addDays(romeDay(bank.clock.now()), 3),
+      ...changes,
+    },
+  });
+
+export const signMandate = (
+  bank: TestBank,
+  { accountId }: { accountId: string },
+) =>
+  bank.backoffice.call(registerMandate, {
+    body: {
+      accountId,
+      creditor: 'Luce Vicina',
+      creditorId: 'IT76ZZZ0000004920160282',
+      mandateRef: String(++serial),
+      signedOn: '2025-03-01',
+    },
+  });

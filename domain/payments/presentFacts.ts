@@ -1,0 +1,14 @@
+import type { Language } from '../language';
+import type { Fact } from './kindRules';
+
+export type FactLine = [
+  it: string,
+  en: string,
+  value: string | null | undefined,
+];
+
+/** The lines that have a value, labelled in one language. */
+export const presentFacts = (language: Language, lines: FactLine[]): Fact[] =>
+  lines.flatMap(([it, en, value]) =>
+    value ? { label: { it, en }[language], value } : [],
+  );
