@@ -56,6 +56,9 @@ export default defineConfig(() => ({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
       moduleTypes,
+      // CanvasKit asks for these only when it runs under Node.
+      external: ['fs', 'path'],
+      checks: { pluginTimings: false },
       input: ['index.html', 'app.html'].map(
         page => `${import.meta.dirname}/${page}`,
       ),

@@ -5,7 +5,6 @@ import type { ScannableCode } from '../../dev/preview/sample';
 
 const WIDTH = 1280;
 const HEIGHT = 720;
-const BAR_HEIGHT = 200;
 const [BLACK, WHITE, NO_COLOUR] = [16, 235, 128];
 
 prepareZXingModule({
@@ -21,21 +20,19 @@ const blankPicture = () => Buffer.alloc(WIDTH * HEIGHT, WHITE);
 async function pictureOf({ format, text }: ScannableCode) {
   const { symbol, error } = await writeBarcode(text, { format });
   if (error) throw new Error(error);
-  const linear = format === 'Code128';
-  const across = Math.floor(
-    (linear ? WIDTH * 0.9 : HEIGHT * 0.6) / symbol.width,
+  const scale = Math.floor(
+    Math.min((WIDTH * 0.9) / symbol.width, (HEIGHT * 0.6) / symbol.height),
   );
-  const down = linear ? BAR_HEIGHT : across;
-  const left = (WIDTH - symbol.width * across) >> 1;
-  const top = (HEIGHT - symbol.height * down) >> 1;
+  const left = (WIDTH - symbol.width * scale) >> 1;
+  const top = (HEIGHT - symbol.height * scale) >> 1;
 
   const picture = blankPicture();
   symbol.data.forEach((shade, index) => {
     if (shade) return;
-    const x = left + (index % symbol.width) * across;
-    const y = top + Math.floor(index / symbol.width) * down;
-    for (let row = y; row < y + down; row++)
-      picture.fill(BLACK, row * WIDTH + x, row * WIDTH + x + across);
+    const x = left + (index % symbol.width) * scale;
+    const y = top + Math.floor(index / symbol.width) * scale;
+    for (let row = y; row < y + scale; row++)
+      picture.fill(BLACK, row * WIDTH + x, row * WIDTH + x + scale);
   });
   return picture;
 }
