@@ -53,8 +53,10 @@ async function show(phone: Phone, look: typeof USUAL) {
   const { page } = phone;
   const { width, height, dark, textScale, whole } = look;
   await page.setViewportSize({ width, height });
-  await page.emulateMedia({ colorScheme: dark ? 'dark' : 'light' });
   await phone.setSwitches({ textScale });
+  // react-native-web can miss a change of theme that shares a frame with a resize.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.emulateMedia({ colorScheme: dark ? 'dark' : 'light' });
   await phone.waitUntilStill();
   if (!whole) return;
   const fullHeight = height + (await page.evaluate(heightScrolledAway));
