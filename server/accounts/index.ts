@@ -7,6 +7,8 @@ import { findAccount, listAccounts, openAccount } from './accounts';
 import { bookMovement } from './bookMovement';
 import { exportRequest } from './exports/exportRequest';
 import { movementsCsv } from './exports/movementsCsv';
+import { readStatement } from './exports/readStatement';
+import { statementPdf } from './exports/statementPdf';
 import { findMovement, latestMovements } from './movements';
 import { pageMovements } from './pageMovements';
 import { personaliseAccount } from './personaliseAccount';
@@ -42,6 +44,14 @@ export const accounts: Area = {
         return { items: await sumMonths(db, account.id, until) };
       },
     ),
+    route(api.exportStatement, async (call, services) => {
+      const request = await exportRequest(call, services);
+      const statement = await readStatement(services.db, request);
+      return {
+        content: await statementPdf(request, statement, services.clock.now()),
+        fileName: `${request.fileName}.pdf`,
+      };
+    }),
     route(api.exportMovements, async (call, services) => {
       const request = await exportRequest(call, services);
       return {

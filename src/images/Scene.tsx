@@ -29,7 +29,7 @@ const Scene = ({ children }: Props) => {
       <Svg width={220} height={154} viewBox="0 0 200 140">
         <G strokeLinecap="round" strokeLinejoin="round" fill="none">
           <Path
-            d="M38 124C16 104 20 64 44 40S108 2 140 20s52 72 24 104Z"
+            d="M36 124C14 100 16 54 42 28S112 0 144 18s50 74 22 106Z"
             fill={tint}
           />
           <Circle cx={174} cy={34} r={5} fill={tint} />

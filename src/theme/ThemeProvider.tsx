@@ -1,5 +1,11 @@
-import { createContext, useContext, useMemo, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 import {
   MD3DarkTheme,
   MD3LightTheme,
@@ -40,6 +46,11 @@ const ThemeContext = createContext(buildTheme(false, 'blue', 1, 1));
 
 export const useTheme = () => useContext(ThemeContext);
 
+function watchAppearance(onChange: () => void) {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
 interface Props {
   theme: ThemeChoice;
   accent: Accent;
@@ -47,7 +58,10 @@ interface Props {
 }
 
 export const ThemeProvider = ({ theme, accent, children }: Props) => {
-  const system = useColorScheme();
+  const system = useSyncExternalStore(
+    watchAppearance,
+    Appearance.getColorScheme,
+  );
   const textScale = useContext(TextScaleContext);
   const { fontScale } = useWindowDimensions();
   const dark = (theme === 'system' ? system : theme) === 'dark';

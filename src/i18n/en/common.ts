@@ -39,7 +39,7 @@ export const words: typeof italian.words = {
   showPassword: 'Show the password',
   hidePassword: 'Hide the password',
   dayAtTime: '{{day}} at {{time}}',
-  offlineBanner: 'You are offline. You can carry on once the network is back.',
+  offlineBanner: 'You are offline. Viewing only for now.',
   offlineTitle: 'You are offline',
   errorTitle: 'Something went wrong',
   hiddenAmount: 'Hidden amount',

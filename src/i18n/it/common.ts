@@ -37,7 +37,7 @@ export const words = {
   showPassword: 'Mostra la password',
   hidePassword: 'Nascondi la password',
   dayAtTime: '{{day}} alle {{time}}',
-  offlineBanner: 'Sei offline. Le operazioni riprendono appena torna la rete.',
+  offlineBanner: 'Sei offline. Puoi solo consultare.',
   offlineTitle: 'Sei offline',
   errorTitle: 'Qualcosa non ha funzionato',
   hiddenAmount: 'Importo nascosto',

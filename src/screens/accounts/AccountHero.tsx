@@ -2,6 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Account } from '../../../domain/accounts/account';
 import { inGroupsOfFour } from '../../../domain/text';
 import { useCopy } from '../../helper/useCopy';
@@ -18,6 +19,7 @@ const AccountHero = ({ account }: { account: Account }) => {
   const { t } = useTranslation();
   const { colours } = useTheme();
   const styles = useStyles();
+  const narrow = useWindowDimensions().width < 360;
   const copy = useCopy();
   const [explaining, setExplaining] = useState(false);
 
@@ -39,7 +41,12 @@ const AccountHero = ({ account }: { account: Account }) => {
         <Info size={14} color={colours.onBand} />
       </Touchable>
       <Row gap={0} style={styles.well}>
-        <Text selectable variant="small" tone="onBand" style={styles.iban}>
+        <Text
+          selectable
+          variant={narrow ? 'caption' : 'small'}
+          tone="onBand"
+          style={styles.iban}
+        >
           {inGroupsOfFour(account.iban)}
         </Text>
         <IconButton

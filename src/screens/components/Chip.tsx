@@ -81,7 +81,7 @@ const useStyles = makeStyles(({ colours }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: 13,
     paddingVertical: space.sm,
     borderRadius: radius.sheet,
   },

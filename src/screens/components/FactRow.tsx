@@ -28,7 +28,7 @@ const FactRow = ({ label, value, strong, onCopy, children }: Props) => {
         >
           {label}
         </Text>
-        <View style={styles.answer}>
+        <View style={[styles.answer, value !== undefined && styles.wrapping]}>
           {value !== undefined && (
             <Text variant={strong ? 'strong' : 'small'} style={styles.value}>
               {value}
@@ -55,12 +55,14 @@ const useStyles = makeStyles(({ largeText }) => ({
   fact: {
     flex: 1,
     flexDirection: largeText ? 'column' : 'row',
+    flexWrap: largeText ? 'nowrap' : 'wrap',
     columnGap: space.md,
   },
   label: { maxWidth: largeText ? '100%' : '58%' },
   answer: largeText
     ? { alignItems: 'flex-start' }
-    : { flex: 1, alignItems: 'flex-end' },
+    : { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-end' },
+  wrapping: largeText ? {} : { flexBasis: '35%' },
   value: {
     maxWidth: '100%',
     fontFamily: FONTS.semiBold,

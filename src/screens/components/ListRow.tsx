@@ -21,7 +21,7 @@ export interface ListRowProps extends Pick<
   iconTone?: IconTone;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** A mark that stays at the row's end when large text moves `trailing` below. */
+  /** A mark that stays at the row's end even when `trailing` moves below. */
   accessory?: ReactNode;
   chevron?: boolean;
   destructive?: boolean;
@@ -54,23 +54,24 @@ const ListRow = ({
     <>
       {icon && <IconTile icon={icon} tone={destructive ? 'error' : iconTone} />}
       {leading}
-      <View style={styles.words}>
-        <Text
-          variant="strong"
-          tone={destructive ? 'error' : 'text'}
-          numberOfLines={largeText ? undefined : titleLines}
-        >
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" tone="muted">
-            {subtitle}
+      <Row wrap gap={space.sm} lineGap={2} style={styles.middle}>
+        <View style={styles.words}>
+          <Text
+            variant="strong"
+            tone={destructive ? 'error' : 'text'}
+            numberOfLines={largeText ? undefined : titleLines}
+          >
+            {title}
           </Text>
-        )}
-        {children}
-        {largeText && <View style={styles.below}>{trailing}</View>}
-      </View>
-      {!largeText && trailing}
+          {!!subtitle && (
+            <Text variant="caption" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {trailing}
+      </Row>
       {accessory}
       {chevron && <ChevronRight size={18} color={colours.muted} />}
     </>
@@ -92,7 +93,7 @@ const ListRow = ({
 
 export default ListRow;
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ largeText }) => ({
   row: {
     flex: 1,
     minHeight: 56,
@@ -104,6 +105,12 @@ const useStyles = makeStyles(() => ({
   },
   beforeAction: { paddingRight: space.xs },
   withAction: { paddingRight: space.xs },
-  words: { flex: 1, gap: 1 },
-  below: { alignItems: 'flex-start' },
+  middle: { flex: 1 },
+  // What trails moves below when it would leave the words less than this.
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: largeText ? '100%' : 96,
+    gap: 1,
+  },
 }));

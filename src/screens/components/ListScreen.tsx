@@ -1,12 +1,12 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { space, useTheme } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
 import Frame, { useBottomSpace } from './frame/Frame';
 import type { FrameProps } from './frame/frameProps';
 import Hero from './frame/Hero';
 import PullToRefresh, { type OnScroll } from './frame/PullToRefresh';
+import Spinner from './Spinner';
 
 const TYPICAL_ROW_HEIGHT = 72;
 
@@ -34,8 +34,6 @@ const ListScreen = <Item,>({
   loadingMore,
   ...frame
 }: Props<Item>) => {
-  const { t } = useTranslation();
-  const { colours } = useTheme();
   const bottomSpace = useBottomSpace();
   const paddingBottom = frame.footer ? space.sm : bottomSpace;
 
@@ -51,7 +49,7 @@ const ListScreen = <Item,>({
       recycleItems={false}
       maintainVisibleContentPosition={false}
       onEndReached={() => onEndReached?.()}
-      onEndReachedThreshold={1}
+      onEndReachedThreshold={2}
       onScroll={onScroll}
       keyboardShouldPersistTaps="handled"
       style={styles.list}
@@ -66,12 +64,7 @@ const ListScreen = <Item,>({
       }
       ListFooterComponent={
         <View style={[styles.margins, styles.end, { paddingBottom }]}>
-          {loadingMore && (
-            <ActivityIndicator
-              aria-label={t('common.loading')}
-              color={colours.accent}
-            />
-          )}
+          {loadingMore && <Spinner />}
           {afterRows}
         </View>
       }

@@ -3,6 +3,8 @@ import { space } from '../../theme';
 
 interface Props extends ViewProps {
   gap?: number;
+  /** Between wrapped lines, where it differs. */
+  lineGap?: number;
   wrap?: boolean;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
@@ -10,6 +12,7 @@ interface Props extends ViewProps {
 
 const Row = ({
   gap = space.md,
+  lineGap = gap,
   wrap,
   align = 'center',
   justify,
@@ -23,7 +26,8 @@ const Row = ({
         flexWrap: wrap ? 'wrap' : 'nowrap',
         alignItems: align,
         justifyContent: justify,
-        gap,
+        columnGap: gap,
+        rowGap: lineGap,
       },
       style,
     ]}

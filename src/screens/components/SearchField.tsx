@@ -15,7 +15,7 @@ interface Props extends BareInputProps {
 
 const SearchField = ({ label, ...input }: Props) => {
   const { t } = useTranslation();
-  const { colours } = useTheme();
+  const { colours, largeText } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
@@ -24,7 +24,7 @@ const SearchField = ({ label, ...input }: Props) => {
       <BareInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={largeText ? t('common.search') : label}
         autoCapitalize="none"
         autoComplete="off"
         enterKeyHint="search"

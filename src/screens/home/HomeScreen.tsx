@@ -15,6 +15,7 @@ import QueryState from '../components/QueryState';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import ServiceNotices from '../content/ServiceNotices';
+import UnseenPaymentNotice from '../payments/checkout/UnseenPaymentNotice';
 import ComingUpCard from '../payments/collections/ComingUpCard';
 import QuickRepeatStrip from '../payments/quickRepeat/QuickRepeatStrip';
 import { AccountCardSkeleton } from './AccountCard';
@@ -73,6 +74,7 @@ const HomeScreen = () => {
         )}
       </QueryState>
       <StaleNotice query={query} />
+      <UnseenPaymentNotice />
       <Shortcuts accounts={shown} current={current} />
       <ServiceNotices />
       <ComingUpCard onlyWhenNear />

@@ -83,10 +83,11 @@ const useStyles = makeStyles(({ largeText }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: space.md,
-    marginTop: 2,
+    marginVertical: space.xs,
   },
   shortcut: {
-    minWidth: largeText ? '50%' : '22%',
+    flexBasis: largeText ? '50%' : 'auto',
+    minWidth: 68,
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,

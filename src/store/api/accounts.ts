@@ -23,6 +23,8 @@ export const accountsApi = api.injectEndpoints({
     }),
     listMovements: build.infiniteQuery({
       ...pages(listMovements, { keep: ({ query }) => !isFiltered(query) }),
+      // Else reopening a list would fetch again every page that was scrolled through.
+      keepUnusedDataFor: 0,
       providesTags: ['Money'],
     }),
     getMovement: build.query({ ...call(getMovement), providesTags: ['Money'] }),

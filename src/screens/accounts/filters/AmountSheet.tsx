@@ -2,21 +2,33 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { isReversed } from '../../../../domain/accounts/movementFilter';
+import { checkedBy } from '../../../../domain/api/schemas';
 import { object } from '../../../../domain/api/yup';
 import { formatFigure } from '../../../../domain/money/formatMoney';
+import { parseAmount } from '../../../../domain/money/parseAmount';
 import { useLanguage } from '../../../i18n/useLanguage';
 import Button from '../../components/Button';
 import FormAmountField from '../../components/FormAmountField';
 import Sheet from '../../components/Sheet';
-import { centsOf, optionalAmount } from '../optionalAmount';
+import { centsOf } from '../../payments/checkout/centsOf';
 import type { FilterSheetProps } from './useFilter';
 
+/** Blank and zero both mean that there is no bound. */
+const bound = () =>
+  checkedBy(parseAmount)
+    .transform((typed: string) => (/^[\s0.,]*$/.test(typed) ? '' : typed))
+    .notRequired()
+    .nonNullable()
+    .defined();
+
+const boundOf = (typed: string) => centsOf(typed) || undefined;
+
 const rangeSchema = object({
-  min: optionalAmount(),
-  max: optionalAmount().test(
+  min: bound(),
+  max: bound().test(
     'order',
     'amountRangeReversed',
-    (max, { parent }) => !isReversed(centsOf(parent.min), centsOf(max)),
+    (max, { parent }) => !isReversed(boundOf(parent.min), boundOf(max)),
   ),
 });
 
@@ -33,7 +45,7 @@ const AmountSheet = ({ filter, onApply, onClose }: FilterSheetProps) => {
     },
   });
   const apply = handleSubmit(({ min, max }) =>
-    onApply({ minCents: centsOf(min), maxCents: centsOf(max) }),
+    onApply({ minCents: boundOf(min), maxCents: boundOf(max) }),
   );
 
   return (

@@ -39,7 +39,7 @@ const FilterChips = ({ filter, onChange, onClear }: Props) => {
 
   return (
     <>
-      <Row wrap gap={0} style={styles.chips}>
+      <Row wrap gap={6} lineGap={0} style={styles.chips}>
         {PARTS.map(part => {
           const label = labels[part.name];
           return (
@@ -79,5 +79,5 @@ const FilterChips = ({ filter, onChange, onClear }: Props) => {
 export default FilterChips;
 
 const styles = StyleSheet.create({
-  chips: { columnGap: space.sm, marginVertical: -space.xs },
+  chips: { marginVertical: -space.xs },
 });

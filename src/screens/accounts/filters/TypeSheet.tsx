@@ -51,7 +51,7 @@ const TypeSheet = ({ filter, onApply, onClose }: FilterSheetProps) => {
         onChange={checked => setStatus(checked ? 'pending' : undefined)}
       />
       <Text variant="label">{t('accounts.movement.category')}</Text>
-      <Row wrap gap={0} style={{ columnGap: space.sm }}>
+      <Row wrap gap={space.sm} lineGap={0}>
         {CATEGORIES.map(each => (
           <Chip
             key={each}

@@ -19,7 +19,12 @@ export function useFilter(initial: MovementFilter = {}) {
     filter: useMemo(() => ({ ...chosen, search }), [chosen, search]),
     typed,
     setTyped,
-    change: (part: MovementFilter) => setChosen({ ...chosen, ...part }),
+    change(part: MovementFilter) {
+      const differs = Object.entries(part).some(
+        ([name, value]) => chosen[name as keyof MovementFilter] !== value,
+      );
+      if (differs) setChosen({ ...chosen, ...part });
+    },
     clear() {
       setChosen({});
       setTyped('');

@@ -1,8 +1,12 @@
 import { NavigationContext } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { createContext, useContext, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, space } from '../../../theme';
+import { useOnline } from '../contexts';
+import Notice from '../Notice';
 import Band from './Band';
 import type { FrameProps } from './frameProps';
 import TopBar, { TOP_BAR_HEIGHT } from './TopBar';
@@ -21,7 +25,9 @@ const Frame = ({
   children,
   ...props
 }: FrameProps & { children: ReactNode }) => {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const online = useOnline();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomSpace();
   const hasBar = props.variant !== 'hero';
@@ -41,6 +47,15 @@ const Frame = ({
       >
         <Band centred={!hasBar} />
         {hasBar && <TopBar {...props} />}
+        {!online && (
+          <View style={styles.banner}>
+            <Notice
+              tone="warning"
+              icon={CloudOff}
+              message={props.offlineText ?? t('common.offlineBanner')}
+            />
+          </View>
+        )}
       </View>
       <BarHeightContext value={barHeight}>{children}</BarHeightContext>
       {!!props.footer && (
@@ -54,5 +69,6 @@ export default Frame;
 
 const useStyles = makeStyles(({ colours }) => ({
   screen: { flex: 1, backgroundColor: colours.page },
+  banner: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   footer: { gap: 10, paddingHorizontal: space.lg, paddingTop: space.md },
 }));

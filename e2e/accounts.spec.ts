@@ -1,0 +1,88 @@
+import { holdFunds } from '../dev/testing/holdFunds';
+import { expect, test } from './fixtures';
+
+test('acceptance 2: a renamed account shows its name on Home', async ({
+  bank,
+  phone,
+}) => {
+  await phone.signIn(await bank.newCustomer());
+  await phone.tap('Settings');
+  await phone.tap(/accounts/i);
+  await phone.tap('Current account');
+  await phone.fill({ 'Account name': 'Household' });
+
+  await phone.setConditions({ error: 'internalError' });
+  await phone.tap('Save');
+  await expect(phone.text('There was a problem on our side')).toBeVisible();
+  await expect(phone.field('Account name')).toHaveValue('Household');
+
+  await phone.setConditions({});
+  await phone.tap('Save');
+  await expect(phone.text('Changes saved')).toBeVisible();
+  await phone.tap('Back');
+  await phone.tap('Back');
+  await expect(phone.control(/Household.*Available balance/)).toBeVisible();
+});
+
+test('acceptance 10: offline, Home shows dated balances and nothing can be paid', async ({
+  bank,
+  phone,
+  t,
+}) => {
+  const customer = await bank.newCustomer({ balanceCents: 10_000 });
+  await phone.signIn(customer);
+  await phone.goOffline();
+
+  const banner = phone.text(/You are offline. Balances as of \w+ at \d\d:\d\d/);
+  await expect(banner).toBeVisible();
+  await expect(phone.control('Available balance')).toContainText('€100.00');
+  for (const name of ['Instant', 'Top up', 'Scan']) {
+    await expect(phone.control(name)).toBeDisabled();
+  }
+  await phone.tap('Pay');
+  for (const kind of ['scan', 'instantTransfer', 'topUp', 'f24'] as const) {
+    await expect(phone.control(t(`payments.hub.${kind}`))).toBeDisabled();
+  }
+
+  await phone.tap('Home');
+  await customer.book(2500);
+  await phone.goOnline();
+  await expect(phone.control('Available balance')).toContainText('€125.00');
+  await expect(banner).toBeHidden();
+  await expect(phone.control('Instant')).toBeEnabled();
+});
+
+test('Home refreshes on a pull, explains its balances and hides them', async ({
+  bank,
+  phone,
+  page,
+}) => {
+  const customer = await bank.newCustomer({ balanceCents: 10_000 });
+  await phone.signIn(customer);
+  await holdFunds(bank, customer.accountId, 4000);
+
+  await page.mouse.move(150, 130);
+  await page.mouse.down();
+  await page.mouse.move(150, 300, { steps: 10 });
+  await page.mouse.up();
+  await expect(phone.control('Available balance')).toContainText('€60.00');
+  await expect(phone.control('Cascina Verde')).toContainText('Pending');
+
+  await phone.setConditions({ error: 'internalError' });
+  await page.getByRole('button', { name: 'Refresh' }).press('Enter');
+  await expect(phone.text('We could not update your balances')).toBeVisible();
+  await phone.setConditions({});
+
+  await phone.tap('Accounting balance');
+  await expect(page.getByRole('dialog')).toContainText(
+    /€100.00.*−€40.00.*€60.00/,
+  );
+  await page.keyboard.press('Escape');
+
+  await phone.tap('Hide amounts');
+  await phone.tap('Available balance');
+  await phone.tap('Cascina Verde');
+  await expect(phone.text('already off your available balance')).toBeVisible();
+  await expect(page.locator('body')).not.toContainText(/€\d/);
+  await expect(page.getByLabel(/\d euro/)).toHaveCount(0);
+});
