@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import type { ErrorCode } from '../api/errorCodes';
 import type { ProblemFacts } from '../api/problem';
-import type { Day } from '../calendar/days';
+import { MINUTE_MS, type Day } from '../calendar/days';
 import { addWorkingDays, workingDayFrom } from '../calendar/workingDays';
 import { accruedInterestCents } from './coupons';
 import { PRICE_PLACES } from './decimal';
@@ -14,6 +14,7 @@ export const MARGIN_PERCENT = 2;
 export const MIN_PURCHASE_CENTS = 1000;
 export const MAX_ORDER_CENTS = 100_000_000;
 const SETTLEMENT_WORKING_DAYS = 2;
+const ESTIMATE_LIFETIME_MS = 15 * MINUTE_MS;
 
 const FEES: Record<
   InstrumentType,
@@ -86,6 +87,9 @@ export function estimateOrder(
   };
 }
 export type Estimate = ReturnType<typeof estimateOrder>;
+
+export const isEstimateStale = ({ createdAt }: Order, now: Date) =>
+  Date.parse(createdAt) + ESTIMATE_LIFETIME_MS <= now.getTime();
 
 /** The form and the server ask the same question; the hold has the last word. */
 export function findOrderFault(

@@ -1,5 +1,5 @@
 import type { ChallengeMethod, Proof } from '../../domain/auth/challenge';
-import { MINUTE_MS } from '../../domain/calendar/days';
+import { isEstimateStale } from '../../domain/investments/estimate';
 import { describeQuantity } from '../../domain/investments/quantity';
 import type { Language } from '../../domain/language';
 import { smsAmount, type Approval } from '../auth/approval';
@@ -16,8 +16,6 @@ import { dropUnauthorised } from './endOrder';
 import { FOLLOW_LEASE_MS, followOrder } from './followOrder';
 import { findOrder, movementOf, unitsOf, type OwnedOrder } from './orders';
 import { holdUnits } from './positions';
-
-const ESTIMATE_LIFETIME_MS = 15 * MINUTE_MS;
 
 function describeOrder(order: OwnedOrder, language: Language) {
   const what = `${order.name} (${describeQuantity(order.instrumentType, order.quantity, language)})`;
@@ -36,8 +34,7 @@ function describeOrder(order: OwnedOrder, language: Language) {
 
 function approvalFor(order: OwnedOrder, now: Date): Approval {
   if (order.status !== 'awaitingAuth') throw new Problem('orderNotOpen');
-  if (later(new Date(order.createdAt), ESTIMATE_LIFETIME_MS) <= now)
-    throw new Problem('orderExpired');
+  if (isEstimateStale(order, now)) throw new Problem('orderExpired');
   return {
     customerId: order.customerId,
     purpose: 'order',

@@ -4,6 +4,7 @@ export const words: typeof italian.words = {
   title: 'Investments',
   proposals: 'Proposals',
   sincePurchase: '{{gain}} since purchase',
+  offline: 'You are offline. Last updated {{moment}}',
   allocation: 'Portfolio allocation',
   positions: 'Positions',
   types: {
@@ -40,9 +41,9 @@ export const words: typeof italian.words = {
       '3y': 'three years',
     },
     prices: 'Price history',
-    lastPrice: 'Price on {{day}}',
-    change: '{{change}} since {{day}}',
-    extremes: 'Low {{low}} · High {{high}}',
+    priceOn: 'Price on {{day}}',
+    spoken:
+      '{{label}}: from {{first}} on {{firstDay}} to {{last}} on {{lastDay}}. Low {{low}}, high {{high}}.',
     tooShort: 'The chart will appear as new figures arrive.',
   },
   position: {
@@ -85,8 +86,7 @@ export const words: typeof italian.words = {
     },
     sellable: 'You can sell {{quantity}}',
     sellAll: 'Sell all',
-    worth: 'About {{amount}}',
-    estimate: 'Estimate',
+    estimateHint: 'Enter a quantity to see the estimate, fees included.',
     noAccount:
       'To place an order you need a current account that is not hidden.',
   },
@@ -126,7 +126,6 @@ export const words: typeof italian.words = {
     rejected: 'Rejected',
   },
   order: {
-    title: 'Order',
     heading: {
       awaitingAuth: 'Order not yet authorised',
       submitted: 'Order submitted',
@@ -156,11 +155,11 @@ export const words: typeof italian.words = {
       'If the market has not filled it yet, we will withdraw it at no cost.',
     cancelConfirm: 'Yes, cancel it',
     keep: 'No, keep it',
-    backToPortfolio: 'Back to investments',
   },
   pension: {
     title: 'Pension fund',
-    balanceOn: 'Balance on {{day}}',
+    invitation: 'Save today for tomorrow',
+    balance: 'Balance',
     onContributions: '{{gain}} on contributions',
     history: 'Balance history',
     contributions: 'Contributions',

@@ -2,6 +2,7 @@ export const words = {
   title: 'Investimenti',
   proposals: 'Proposte',
   sincePurchase: '{{gain}} dall’acquisto',
+  offline: 'Sei offline. Ultimo aggiornamento: {{moment}}',
   allocation: 'Composizione del portafoglio',
   positions: 'Posizioni',
   types: {
@@ -39,9 +40,9 @@ export const words = {
       '3y': 'tre anni',
     },
     prices: 'Andamento del prezzo',
-    lastPrice: 'Prezzo al {{day}}',
-    change: '{{change}} dal {{day}}',
-    extremes: 'Minimo {{low}} · Massimo {{high}}',
+    priceOn: 'Prezzo · {{day}}',
+    spoken:
+      '{{label}}: da {{first}} ({{firstDay}}) a {{last}} ({{lastDay}}). Minimo {{low}}, massimo {{high}}.',
     tooShort: 'Il grafico comparirà con i prossimi valori.',
   },
   position: {
@@ -84,8 +85,8 @@ export const words = {
     },
     sellable: 'Puoi vendere {{quantity}}',
     sellAll: 'Vendi tutto',
-    worth: 'Circa {{amount}}',
-    estimate: 'Stima',
+    estimateHint:
+      'Scrivi la quantità per vedere la stima, commissioni comprese.',
     noAccount: 'Per dare un ordine serve un conto corrente visibile.',
   },
   figures: {
@@ -125,7 +126,6 @@ export const words = {
     rejected: 'Rifiutato',
   },
   order: {
-    title: 'Ordine',
     heading: {
       awaitingAuth: 'Ordine da autorizzare',
       submitted: 'Ordine inviato',
@@ -156,11 +156,11 @@ export const words = {
       'Se il mercato non lo ha ancora eseguito, lo ritiriamo senza costi.',
     cancelConfirm: 'Sì, annulla',
     keep: 'No, mantienilo',
-    backToPortfolio: 'Torna agli investimenti',
   },
   pension: {
     title: 'Fondo pensione',
-    balanceOn: 'Saldo al {{day}}',
+    invitation: 'Risparmia oggi per domani',
+    balance: 'Saldo',
     onContributions: '{{gain}} sui versamenti',
     history: 'Andamento del saldo',
     contributions: 'Contributi versati',

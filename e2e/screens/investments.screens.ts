@@ -1,0 +1,58 @@
+import { DEMO_INSTRUMENTS } from '../../dev/demo/investments/instruments';
+import { DEMO_LOGINS } from '../../dev/demo/logins';
+import { newInvestor } from '../../dev/testing/newInvestor';
+import { expect } from '../fixtures';
+import { tour } from './tour';
+
+const { greenBtp, climateFund, waterFund, bankShare } = DEMO_INSTRUMENTS;
+
+tour('portfolio', async ({ phone, t, shot }) => {
+  await phone.signIn(DEMO_LOGINS.giulia);
+  await phone.tap(t('common.tabs.Investments'));
+  await shot('portfolio');
+  await phone.tap(t('investments.pension.title'));
+  await shot('pension');
+  await phone.tap(t('common.back'));
+  await phone.tap(greenBtp.name);
+  await shot('position');
+  await phone.tap(t('investments.action.sell'));
+  await phone.fill({ [t('investments.form.quantity.govBond')]: '1500' });
+  await phone.tap(t('common.continue'));
+  await shot('sale-refused');
+});
+
+tour('orders', async ({ phone, bank, t, shot }) => {
+  const customer = await newInvestor(bank, { balanceCents: 800_000 });
+  await customer.trade('buy', waterFund.isin, '20');
+  await customer.submit('buy', bankShare.isin, '10');
+  await phone.signIn(customer);
+  await phone.tap(t('common.tabs.Investments'));
+  await shot('empty');
+  await phone.tap(t('investments.orders.invitation'));
+  await phone.tap(bankShare.name);
+  await shot('order-submitted');
+  await phone.tap(t('common.done'));
+  await phone.tap(t('common.back'));
+  await customer.trade('buy', climateFund.isin, '40');
+
+  await phone.tap(t('investments.catalogue.title'));
+  await shot('catalogue');
+  await phone.tap(greenBtp.name);
+  await phone.tap(t('investments.action.buy'));
+  await phone.fill({ [t('investments.form.quantity.govBond')]: '2000' });
+  await shot('purchase');
+  await phone.tap(t('common.continue'));
+  await phone.enterCode();
+  await shot('review');
+  await phone.tap(t('investments.review.confirm.buy'));
+  await expect(phone.text(t('investments.order.heading.filled'))).toBeVisible();
+  await shot('order-filled');
+
+  await phone.tap(t('common.done'));
+  await phone.tap(t('common.back'));
+  await phone.tap(t('common.back'));
+  await phone.tap(t('investments.orders.invitation'));
+  await shot('orders');
+  await phone.tap(waterFund.name);
+  await shot('order-rejected');
+});
