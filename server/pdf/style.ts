@@ -1,12 +1,10 @@
 import { join } from 'node:path';
+import { FONTS_FOLDER } from '../folders';
 
 export type Pdf = PDFKit.PDFDocument;
 
-// The built server, in dist/server, lies as deep as this file does.
-const FONT_FOLDER = join(__dirname, '../../assets/fonts');
-
 export const fontFile = (weight: 'Medium' | 'SemiBold' | 'Bold') =>
-  join(FONT_FOLDER, `Montserrat-${weight}.ttf`);
+  join(FONTS_FOLDER, `Montserrat-${weight}.ttf`);
 
 export const COLOURS = {
   accent: '#1F6FBF',

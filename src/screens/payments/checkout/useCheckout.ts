@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { prepareOperation } from '../../../store/checkout';
 import { useAppDispatch } from '../../../store/hooks';
 import { showToast } from '../../components/toast';
-import { useSingleFlight } from './useSingleFlight';
+import { useSingleFlight } from '../../../helper/useSingleFlight';
 
 /** Takes a payment to Review, under the idempotency key that its draft keeps. */
 export function useCheckout(draftName: string) {

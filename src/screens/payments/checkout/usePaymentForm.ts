@@ -17,7 +17,7 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { usePayableAccounts } from '../../accounts/usePayableAccounts';
 import type { Prefill } from './params';
 import { useCheckout } from './useCheckout';
-import { useSingleFlight } from './useSingleFlight';
+import { useSingleFlight } from '../../../helper/useSingleFlight';
 
 type FormRequest = Omit<OperationRequest, 'accountId'> | undefined;
 
@@ -38,15 +38,16 @@ interface FormDraft<Values> {
   accountId?: string;
 }
 
-function draftFrom<Values>(
+function draftFrom<Values extends FieldValues>(
   prefill: Prefill,
-  { fromPrefill }: Options<Values>,
+  { blank, fromPrefill }: Options<Values>,
   language: Language,
 ): FormDraft<Values> {
   const { payload, amountCents, accountId } = prefill;
-  const amount = amountCents
-    ? { amount: formatFigure(amountCents, language) }
-    : {};
+  const amount =
+    amountCents && 'amount' in blank
+      ? { amount: formatFigure(amountCents, language) }
+      : {};
   const values = { ...payload, ...amount, ...fromPrefill?.(prefill) };
   return { accountId, values: values as Partial<Values> };
 }

@@ -1,1 +1,3 @@
-export const quickRepeatScreens = {};
+import QuickRepeatsScreen from './QuickRepeatsScreen';
+
+export const quickRepeatScreens = { QuickRepeats: () => QuickRepeatsScreen };

@@ -1,1 +1,3 @@
-export const topUpsScreens = {};
+import TopUpScreen from './TopUpScreen';
+
+export const topUpsScreens = { TopUp: () => TopUpScreen };
