@@ -1,0 +1,86 @@
+import { GIVEN_NAMES } from './givenNames';
+import { isInitial, joinWords, runsFrom, wordSet, type Word } from './words';
+
+// Written without spaces or full stops, which is how they are looked up.
+const LEGAL_FORMS = wordSet(`
+  srl srls spa sapa snc sas ss sc scs scarl scrl scpa arl stp sb ets aps odv onlus ong asd ssd
+  soc societa coop coopva cooperativa sociale unipersonale semplificata benefit impresasociale
+  aresponsabilitalimitata perazioni innomecollettivo inaccomanditasemplice societasemplice
+  entedelterzosettore associazionedipromozionesociale organizzazionedivolontariato
+  associazionesportivadilettantistica societasportivadilettantistica &c &co &cie
+  organizzazionenonlucrativadiutilitasociale gmbh ggmbh mbh ag kg ohg gbr ug ev eg
+  aktiengesellschaft gesellschaftmitbeschrankterhaftung kommanditgesellschaft eingetragenerverein
+  genossenschaft eingetragenegenossenschaft sa sarl sasu eurl sci scop scic asbl sprl sagl
+  societeanonyme societearesponsabilitelimitee societeparactionssimplifiee sl slu scoop
+  sociedadlimitada sociedadanonima sociedadcooperativa lda limitada unipessoal bv nv vof vzw bvba
+  beslotenvennootschap naamlozevennootschap ltd limited plc llp llc inc cic publiclimitedcompany
+  ab aktiebolag as asa oy oyj osakeyhtio spzoo spolkazograniczonaodpowiedzialnoscia sro kft zrt
+  doo ood eood uab sia ou
+`);
+
+const ALSO_SURNAMES = wordSet('sa spa sas sia ou ong coop as asa oy doo');
+
+/** Words that say what an organisation does, and not which one it is. */
+const TRADE_WORDS = wordSet(`
+  agenzia agricola agricolo agriturismo albergo alimentari ambulatorio amici architettura
+  arredamenti artigiana assicurazioni associati associato associazione autofficina autoscuola
+  autotrasporti azienda banca bar biologica birrificio bottega caffe calzaturificio cantina
+  cantine carrozzeria cartoleria caseificio centro ceramiche cinema circolo clinica club comitato
+  commerciale commercialisti compagnia comprensivo comune comunita condominio consorzio
+  consulenza consulting costruzioni culturale dentistico dilettantistica distribuzione ditta edile
+  edilizia editrice edizioni elettrica elettrici energia ente falegnameria farmacia fattoria
+  federazione ferramenta figli flli fondazione forniture frantoio fratelli funebre funebri
+  gelateria gioielleria group gruppo holding hotel idraulica immobiliare impianti impresa
+  industria industriale industrie ingegneria international internazionale istituto italia italiana
+  laboratorio lavanderia legale libreria logistica macelleria meccanica meccaniche medico molino
+  musicale nazionale notarile odontoiatrico officina officine oleificio onoranze osteria ottica
+  palestra panificio parrocchia pasticceria pastificio pizzeria polisportiva pulizie ristorante
+  ristorazione salumificio sartoria scuola service servizi sistemi soluzioni sportiva sportivo
+  studio tabaccheria teatro tecnico termoidraulica tipografia trasporti trattoria unione
+  universita veterinaria vetreria viaggi vivai vivaio volontari volontariato
+  apotheke autohaus backerei bau brauerei druckerei gasthof gebruder gemeinde gesellschaft
+  handels metzgerei praxis schreinerei sohne stadtwerke stiftung tischlerei verein verlag weingut
+  association atelier ateliers boulangerie cabinet compagnie domaine editions etablissements
+  fondation freres garage librairie pharmacie restaurant societe transports
+  asociacion associacao bodegas construcciones fundacao fundacion hermanos panaderia talleres
+  transportes bakkerij stichting vereniging fundacja brothers company engineering foundation
+  services solutions systems technologies trading transport
+`);
+
+export const isTradeWord = (word: Word) => TRADE_WORDS.has(word.text);
+
+export function withoutLegalForm(words: Word[]) {
+  const kept: Word[] = [];
+  for (let start = 0; start < words.length;) {
+    const form = runsFrom(words, start).find(run => {
+      const { text } = joinWords(run);
+      // Before the name, "S. A." is a person's initials.
+      return LEGAL_FORMS.has(text) && (start > 0 || text.length > 2);
+    });
+    if (!form) kept.push(...words.slice(start, start + 1));
+    start += form?.length ?? 1;
+  }
+  return kept;
+}
+
+/** "João Sá" and "Anna Medico" are people, whatever their surnames spell. */
+function readsAsPerson(words: Word[]) {
+  const surname = words.at(-1);
+  return (
+    surname !== undefined &&
+    (ALSO_SURNAMES.has(surname.text) || isTradeWord(surname)) &&
+    words
+      .slice(0, -1)
+      .every(
+        word =>
+          GIVEN_NAMES.has(word.text) ||
+          isInitial(word) ||
+          /^d[aei]l?$/.test(word.text),
+      )
+  );
+}
+
+export const isOrganisation = (words: Word[]) =>
+  (words.some(word => isTradeWord(word) || /\d/.test(word.text)) ||
+    withoutLegalForm(words).length < words.length) &&
+  !readsAsPerson(words);

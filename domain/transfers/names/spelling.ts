@@ -1,0 +1,93 @@
+import { isSameWord, type Word } from './words';
+
+/** Letters added, dropped, changed or swapped with a neighbour, to get from one to the other. */
+export function editDistance(one: string, other: string) {
+  const width = other.length + 1;
+  const costs: number[] = [];
+  const cost = (row: number, column: number) =>
+    costs[row * width + column] ?? Infinity;
+
+  for (let row = 0; row <= one.length; row++) {
+    for (let column = 0; column < width; column++) {
+      const swapped =
+        row > 1 &&
+        column > 1 &&
+        one[row - 1] === other[column - 2] &&
+        one[row - 2] === other[column - 1];
+      costs.push(
+        row === 0 || column === 0
+          ? row + column
+          : Math.min(
+              cost(row - 1, column) + 1,
+              cost(row, column - 1) + 1,
+              cost(row - 1, column - 1) +
+                Number(one[row - 1] !== other[column - 1]),
+              swapped ? cost(row - 2, column - 2) + 1 : Infinity,
+            ),
+      );
+    }
+  }
+  return cost(one.length, other.length);
+}
+
+const SOUNDS: [RegExp, string][] = [
+  [/ph/g, 'f'],
+  [/sch|sz/g, 's'],
+  [/dt/g, 't'],
+  [/x/g, 'ks'],
+  [/cz|[cq]/g, 'k'],
+  [/t?z/g, 's'],
+  [/[jy]/g, 'i'],
+  [/w|ff$/g, 'v'],
+  [/h/g, ''],
+  [/gli/g, 'li'],
+  [/ei/g, 'ai'],
+  [/ou/g, 'u'],
+  [/(.)\1+/g, '$1'],
+];
+
+const soundOf = (text: string) =>
+  SOUNDS.reduce(
+    (sound, [spelling, plain]) => sound.replace(spelling, plain),
+    text,
+  );
+
+const KEY_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
+
+const areNeighbourKeys = (one = '', other = '') =>
+  KEY_ROWS.some(row => row.includes(one + other) || row.includes(other + one));
+
+/** In a short word one letter makes another name, Ida or Ada, Dario or Mario, unless a finger slipped. */
+function isOneSlip(one: string, other: string) {
+  const longest = Math.max(one.length, other.length);
+  if (one.length !== other.length) return longest > 3;
+  const at = [...one].findIndex((letter, index) => letter !== other[index]);
+  const swapped = one[at + 1] !== other[at + 1];
+  const telling = longest <= 3 || (at === 0 && longest <= 5);
+  return (
+    swapped || !telling || (longest > 2 && areNeighbourKeys(one[at], other[at]))
+  );
+}
+
+const LONG_WORD = 7;
+
+function isMisspelling(one: string, other: string) {
+  const lengths = [one.length, other.length];
+  if (/\d/.test(one + other) || Math.min(...lengths) < 2) return false;
+  if (Math.abs(one.length - other.length) > 3) return false;
+  if (soundOf(one) === soundOf(other)) return true;
+
+  const distance = editDistance(one, other);
+  if (distance === 1) return isOneSlip(one, other);
+  return (
+    distance === 2 &&
+    Math.min(...lengths) >= LONG_WORD &&
+    editDistance(soundOf(one), soundOf(other)) === 1
+  );
+}
+
+/** The same word, or it with one typing slip, or another spelling of its sound. */
+export const isSpeltAlike = (one: Word, other: Word) =>
+  isSameWord(one, other) ||
+  isMisspelling(one.text, other.text) ||
+  isMisspelling(one.spelledOut, other.spelledOut);
