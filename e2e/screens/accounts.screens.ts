@@ -72,7 +72,6 @@ tour('long names and large sums', async ({ phone, bank, t, shot }) => {
   await shot('personalise-sheet');
   await phone.tap(t('common.close'));
   await shot('personalise-discard');
-  await phone.tap(t('accounts.personalise.keepEditing'));
   await phone.tap(t('common.save'));
   await phone.text(t('accounts.personalise.saved')).waitFor();
   await phone.tap(t('common.back'));

@@ -121,10 +121,8 @@ export const words: typeof italian.words = {
     intro:
       'Tap an account to change its name and colour, or to hide it. Only you see these choices.',
     saved: 'Changes saved',
-    discardTitle: 'Leave without saving?',
-    discardMessage: 'The changes to this account will be lost.',
+    unsaved: 'You have changes that are not saved yet.',
     discard: 'Leave without saving',
-    keepEditing: 'Keep editing',
   },
   colours: {
     blue: 'Blue',

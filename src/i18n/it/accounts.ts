@@ -120,10 +120,8 @@ export const words = {
     intro:
       'Tocca un conto per cambiarne nome e colore, o per nasconderlo. Queste scelte le vedi solo tu.',
     saved: 'Modifiche salvate',
-    discardTitle: 'Uscire senza salvare?',
-    discardMessage: 'Le modifiche a questo conto andranno perse.',
+    unsaved: 'Hai delle modifiche non ancora salvate.',
     discard: 'Esci senza salvare',
-    keepEditing: 'Continua a modificare',
   },
   colours: {
     blue: 'Blu',

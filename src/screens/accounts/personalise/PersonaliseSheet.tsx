@@ -14,7 +14,6 @@ import { usePersonaliseAccountMutation } from '../../../store/api/accounts';
 import { PALETTE } from '../../../theme';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import ConfirmDialog from '../../components/ConfirmDialog';
 import FormField from '../../components/FormField';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
@@ -62,7 +61,8 @@ const PersonaliseSheet = ({ account, onClose }: Props) => {
       onClose={isDirty ? () => setLeaving(true) : onClose}
       footer={
         <>
-          {error && <Notice tone="error" message={errorText(error)} />}
+          {leaving && (<Notice tone="warning" message={t('accounts.personalise.unsaved')} action={{ label: t('accounts.personalise.discard'), onPress: onClose }} />)}
+{error && <Notice tone="error" message={errorText(error)} />}
           <Button
             needsNetwork
             label={t('common.save')}
@@ -110,16 +110,6 @@ const PersonaliseSheet = ({ account, onClose }: Props) => {
             />
           </Card>
         )}
-      />
-      <ConfirmDialog
-        destructive
-        visible={leaving}
-        title={t('accounts.personalise.discardTitle')}
-        message={t('accounts.personalise.discardMessage')}
-        confirmLabel={t('accounts.personalise.discard')}
-        cancelLabel={t('accounts.personalise.keepEditing')}
-        onConfirm={onClose}
-        onCancel={() => setLeaving(false)}
       />
     </Sheet>
   );
