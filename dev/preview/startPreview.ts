@@ -1,8 +1,6 @@
-import { once } from 'node:events';
-import { createServer as createHttpServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import express from 'express';
+import { listen } from '../../server/http/listen';
 import { networkConditions } from '../networkConditions';
 import { forwardTo } from './forwardTo';
 
@@ -20,12 +18,11 @@ export const VITE_CONFIG = join(__dirname, 'vite.config.mts');
 /** Serves the panel at / and the app alone at /app.html, on the same origin as the API. */
 export async function startPreview(settings: PreviewSettings) {
   const app = express();
-  const server = createHttpServer(app);
   app.use(networkConditions());
   app.use('/v1', forwardTo(`${settings.serverUrl}/v1`));
   app.use('/health', forwardTo(`${settings.serverUrl}/health`));
   app.use('/simulator', forwardTo(settings.simulatorUrl));
-  await once(server.listen(settings.port, settings.host), 'listening');
+  const { url, server } = await listen(app, { ...settings, setting: 'PREVIEW_PORT' });
 
   let stopVite: (() => Promise<void>) | undefined;
   if (settings.buildFolder) {
@@ -40,10 +37,8 @@ export async function startPreview(settings: PreviewSettings) {
     stopVite = () => vite.close();
   }
 
-  const { port } = server.address() as AddressInfo;
-  const host = settings.host === '0.0.0.0' ? '127.0.0.1' : settings.host;
   return {
-    url: `http://${host}:${port}`,
+    url,
     async stop() {
       await stopVite?.();
       server.close();
