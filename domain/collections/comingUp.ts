@@ -17,11 +17,11 @@ export const upcomingPaymentSchema = object({
 });
 export type UpcomingPayment = InferType<typeof upcomingPaymentSchema>;
 
-export const dueWithin = (
-  payments: UpcomingPayment[],
-  today: Day,
-  days: number,
-) => payments.filter(payment => payment.date <= addDays(today, days));
+/** A payment this close is shown on Home. */
+export const NEAR_DAYS = 7;
+
+export const nearPayments = (payments: UpcomingPayment[], today: Day) =>
+  payments.filter(payment => payment.date <= addDays(today, NEAR_DAYS));
 
 export const upcomingCents = (payments: UpcomingPayment[]) =>
   payments.reduce((sum, payment) => sum + payment.amountCents, 0);

@@ -1,6 +1,7 @@
 import { cents, day, id, oneOf } from '../api/schemas';
 import { boolean, object, string, type InferType } from '../api/yup';
 import { numericDay } from '../calendar/numericDay';
+import type { Language } from '../language';
 import { CREDITOR_REASONS } from '../payments/creditorReasons';
 import type { KindRules } from '../payments/kindRules';
 import { presentFacts } from '../payments/presentFacts';
@@ -31,6 +32,14 @@ export type RibaDetails = Pick<
   'number' | 'creditor' | 'creditorTaxCode' | 'description' | 'dueDate'
 >;
 
+export const billFacts = (bill: RibaDetails, language: Language) =>
+  presentFacts(language, [
+    ['Causale', 'Reason', bill.description],
+    ['Numero RiBa', 'RiBa number', bill.number],
+    ['Codice fiscale creditore', 'Creditor’s tax code', bill.creditorTaxCode],
+    ['Scadenza', 'Due date', numericDay(bill.dueDate)],
+  ]);
+
 export const riba: KindRules<RibaPayload, RibaDetails> = {
   title: { it: 'RiBa', en: 'RiBa bill' },
   category: 'bills',
@@ -39,16 +48,6 @@ export const riba: KindRules<RibaPayload, RibaDetails> = {
     payee: details.creditor,
     description: details.description,
   }),
-  facts: ({ details }, language) =>
-    presentFacts(language, [
-      ['Causale', 'Reason', details.description],
-      ['Numero RiBa', 'RiBa number', details.number],
-      [
-        'Codice fiscale creditore',
-        'Creditor’s tax code',
-        details.creditorTaxCode,
-      ],
-      ['Scadenza', 'Due date', numericDay(details.dueDate)],
-    ]),
+  facts: ({ details }, language) => billFacts(details, language),
   reasons: CREDITOR_REASONS,
 };

@@ -1,8 +1,8 @@
-import type { OperationKind } from '../payments/operation';
+import type { NoticeKind } from './notice';
 import { parseScannedCode, type ScannedCode } from './parseScannedCode';
 
 interface ScannedPayment {
-  kind: OperationKind;
+  kind: NoticeKind | 'transfer';
   payload: object;
   amountCents?: number;
 }

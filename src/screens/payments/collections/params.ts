@@ -1,4 +1,6 @@
 export type CollectionsParams = {
   Collections: undefined;
+  RibaBill: { billId: string };
+  Mandate: { mandateId: string };
   ComingUp: undefined;
 };

@@ -1,1 +1,11 @@
-export const collectionsScreens = {};
+import CollectionsScreen from './CollectionsScreen';
+import ComingUpScreen from './ComingUpScreen';
+import MandateScreen from './MandateScreen';
+import RibaBillScreen from './RibaBillScreen';
+
+export const collectionsScreens = {
+  Collections: () => CollectionsScreen,
+  RibaBill: () => RibaBillScreen,
+  Mandate: () => MandateScreen,
+  ComingUp: () => ComingUpScreen,
+};

@@ -1,6 +1,7 @@
 import type { FormParams } from '../checkout/params';
+import type { Paper } from './papers';
 
 export type SlipsParams = {
   Scan: undefined;
-  Slip: FormParams;
+  Slip: FormParams & { paper?: Paper };
 };

@@ -1,1 +1,4 @@
-export const slipsScreens = {};
+import ScanScreen from './ScanScreen';
+import SlipScreen from './SlipScreen';
+
+export const slipsScreens = { Scan: () => ScanScreen, Slip: () => SlipScreen };

@@ -1,0 +1,131 @@
+import { useTranslation } from 'react-i18next';
+import { checkedBy } from '../../../../domain/api/schemas';
+import { parseAmount } from '../../../../domain/money/parseAmount';
+import {
+  arrowSlipSchema,
+  EXEMPTION_CODES,
+} from '../../../../domain/slips/arrowSlip';
+import { MAX_REASON_LENGTH } from '../../../../domain/slips/postalSlip';
+import Card from '../../components/Card';
+import { LETTERS_AND_DIGITS } from '../../components/codeKeyboards';
+import FormAmountField from '../../components/FormAmountField';
+import FormField from '../../components/FormField';
+import FormSelectField from '../../components/FormSelectField';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import { centsOf } from '../checkout/centsOf';
+import PaymentFormScreen from '../checkout/PaymentFormScreen';
+import { usePaymentForm } from '../checkout/usePaymentForm';
+import { usePaymentLimits } from '../checkout/usePaymentLimits';
+import BoxNumber from './BoxNumber';
+import PaperCard from './PaperCard';
+import type { SlipFormProps } from './papers';
+
+const schema = arrowSlipSchema.shape({ amount: checkedBy(parseAmount) });
+const kind = 'arrowSlip';
+const CINS = ['amountCin', 'middleCin', 'overallCin'] as const;
+
+const BLANK = {
+  payeeName: '',
+  iban: '',
+  amount: '',
+  reason: '',
+  paymentCode: '',
+  amountCin: '',
+  middleCin: '',
+  overallCin: '',
+  exemptionCode: '1',
+};
+
+const ArrowSlipForm = (props: SlipFormProps) => {
+  const { t } = useTranslation();
+  const payment = usePaymentForm({
+    name: 'slip/arrow',
+    prefill: props.prefill,
+    schema,
+    blank: BLANK,
+    toRequest: ({ amount, ...payload }) => ({
+      kind,
+      amountCents: centsOf(amount),
+      payload,
+    }),
+  });
+  const { control, watch } = payment.form;
+  const limits = usePaymentLimits({
+    kind,
+    account: payment.account,
+    amountCents: centsOf(watch('amount')),
+  });
+
+  return (
+    <PaymentFormScreen
+      title={t('slips.papers.arrow.title')}
+      payment={payment}
+      disabled={!!limits.error}
+    >
+      <PaperCard {...props}>
+        <FormField
+          control={control}
+          name="payeeName"
+          label={t('slips.creditor')}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+        <FormField
+          control={control}
+          name="iban"
+          label={t('slips.iban')}
+          dense
+          trailing={!watch('iban') && <BoxNumber number={1} />}
+          {...LETTERS_AND_DIGITS}
+        />
+        <FormAmountField
+          control={control}
+          name="amount"
+          label={t('common.amount')}
+          error={limits.error}
+          trailing={<BoxNumber number={2} />}
+        />
+        <FormField
+          control={control}
+          name="reason"
+          label={t('slips.reason')}
+          counter={MAX_REASON_LENGTH}
+        />
+      </PaperCard>
+      <Section title={t('slips.codeline')}>
+        <Card>
+          <Text variant="small" tone="muted">
+            {t('slips.codelineHint')}
+          </Text>
+          <FormField
+            control={control}
+            name="paymentCode"
+            label={t('slips.paymentCode')}
+            dense
+            trailing={<BoxNumber number={3} />}
+            {...LETTERS_AND_DIGITS}
+          />
+          {CINS.map(name => (
+            <FormField
+              key={name}
+              control={control}
+              name={name}
+              label={t(`slips.${name}`)}
+              trailing={<BoxNumber number={4} />}
+              {...LETTERS_AND_DIGITS}
+            />
+          ))}
+          <FormSelectField
+            control={control}
+            name="exemptionCode"
+            label={t('slips.exemptionCode')}
+            options={EXEMPTION_CODES.map(value => ({ value, label: value }))}
+          />
+        </Card>
+      </Section>
+    </PaymentFormScreen>
+  );
+};
+
+export default ArrowSlipForm;

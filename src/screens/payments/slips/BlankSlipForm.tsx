@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { checkedBy } from '../../../../domain/api/schemas';
+import { parseAmount } from '../../../../domain/money/parseAmount';
+import {
+  blankSlipSchema,
+  MAX_REASON_LENGTH,
+} from '../../../../domain/slips/postalSlip';
+import { useCustomer } from '../../../hooks/useCustomer';
+import { DIGITS } from '../../components/codeKeyboards';
+import FactRow from '../../components/FactRow';
+import FormAmountField from '../../components/FormAmountField';
+import FormField from '../../components/FormField';
+import { centsOf } from '../checkout/centsOf';
+import PaymentFormScreen from '../checkout/PaymentFormScreen';
+import { usePaymentForm } from '../checkout/usePaymentForm';
+import { usePaymentLimits } from '../checkout/usePaymentLimits';
+import BoxNumber from './BoxNumber';
+import PaperCard from './PaperCard';
+import type { SlipFormProps } from './papers';
+
+const schema = blankSlipSchema.shape({ amount: checkedBy(parseAmount) });
+const kind = 'postalSlip';
+
+const BlankSlipForm = (props: SlipFormProps) => {
+  const { t } = useTranslation();
+  const { fullName } = useCustomer();
+  const payment = usePaymentForm({
+    name: 'slip/blank',
+    prefill: props.prefill,
+    schema,
+    blank: { postalAccount: '', amount: '', payeeName: '', reason: '' },
+    toRequest: ({ amount, ...payload }) => ({
+      kind,
+      amountCents: centsOf(amount),
+      payload,
+    }),
+  });
+  const { control, watch } = payment.form;
+  const limits = usePaymentLimits({
+    kind,
+    account: payment.account,
+    amountCents: centsOf(watch('amount')),
+  });
+
+  return (
+    <PaymentFormScreen
+      title={t('slips.papers.blank.title')}
+      payment={payment}
+      disabled={!!limits.error}
+    >
+      <PaperCard {...props}>
+        <FormField
+          control={control}
+          name="postalAccount"
+          label={t('slips.postalAccount')}
+          trailing={<BoxNumber number={1} />}
+          {...DIGITS}
+        />
+        <FormAmountField
+          control={control}
+          name="amount"
+          label={t('common.amount')}
+          error={limits.error}
+          trailing={<BoxNumber number={2} />}
+        />
+        <FormField
+          control={control}
+          name="payeeName"
+          label={t('slips.holder')}
+          autoCapitalize="words"
+          autoComplete="off"
+          trailing={<BoxNumber number={3} />}
+        />
+        <FormField
+          control={control}
+          name="reason"
+          label={t('slips.reason')}
+          counter={MAX_REASON_LENGTH}
+          trailing={<BoxNumber number={4} />}
+        />
+        <FactRow label={t('slips.paidBy')} value={fullName} />
+      </PaperCard>
+    </PaymentFormScreen>
+  );
+};
+
+export default BlankSlipForm;

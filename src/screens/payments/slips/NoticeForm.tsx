@@ -1,0 +1,100 @@
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useTranslation } from 'react-i18next';
+import { formatFigure } from '../../../../domain/money/formatMoney';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { useAppNavigation } from '../../../navigation/routes';
+import AmountField from '../../components/AmountField';
+import { DIGITS, LETTERS_AND_DIGITS } from '../../components/codeKeyboards';
+import FormAmountField from '../../components/FormAmountField';
+import FormField from '../../components/FormField';
+import IconButton from '../../components/IconButton';
+import PaymentFormScreen from '../checkout/PaymentFormScreen';
+import BoxNumber from './BoxNumber';
+import NoticeAnswer from './NoticeAnswer';
+import { NOTICE_PAPERS, type NoticePaper } from './noticePapers';
+import PaperCard from './PaperCard';
+import type { SlipFormProps } from './papers';
+import { useNoticePayment } from './useNoticePayment';
+
+const NoticeForm = (props: SlipFormProps<NoticePaper>) => {
+  const { paper, prefill } = props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const { payment, lookup, dueCents, printedCents, limitError } =
+    useNoticePayment(props);
+  const { control, formState, setValue } = payment.form;
+  const { creditorField } = NOTICE_PAPERS[paper];
+
+  const isBlocked = !!lookup.codes && lookup.answer?.status !== 'due';
+  const codeField = {
+    ...(paper === 'cbill' ? LETTERS_AND_DIGITS : DIGITS),
+    // The printed amount belongs to the notice that was found, not to the next one.
+    onChangeText: () => dueCents && setValue('amount', ''),
+  };
+  const codeBox = creditorField ? 2 : 1;
+  const amountField = {
+    label: t('common.amount'),
+    error: isBlocked
+      ? undefined
+      : (limitError ?? formState.errors.amount?.message),
+    trailing: <BoxNumber number={codeBox + 1} />,
+  };
+  const answer = lookup.codes && (
+    <NoticeAnswer {...lookup} printedCents={printedCents} />
+  );
+
+  return (
+    <PaymentFormScreen
+      title={t(`slips.papers.${paper}.title`)}
+      payment={payment}
+      disabled={isBlocked || !!limitError}
+      actions={
+        <IconButton
+          icon={ScanLine}
+          label={t('slips.scan.title')}
+          tone="onBand"
+          onPress={() => navigation.replace('Scan')}
+        />
+      }
+    >
+      {prefill && answer}
+      <PaperCard {...props}>
+        {creditorField && (
+          <FormField
+            control={control}
+            name={creditorField}
+            label={t(`slips.${creditorField}`)}
+            trailing={<BoxNumber number={1} />}
+            {...codeField}
+          />
+        )}
+        <FormField
+          control={control}
+          name="code"
+          label={t(`slips.papers.${paper}.code`)}
+          hint={
+            lookup.looksMistyped && !lookup.answer?.notice
+              ? t('slips.looksMistyped')
+              : undefined
+          }
+          trailing={<BoxNumber number={codeBox} />}
+          {...codeField}
+        />
+        {dueCents ? (
+          <AmountField
+            readOnly
+            value={formatFigure(dueCents, language)}
+            hint={t('slips.amountIsFixed')}
+            {...amountField}
+          />
+        ) : (
+          <FormAmountField control={control} name="amount" {...amountField} />
+        )}
+      </PaperCard>
+      {!prefill && answer}
+    </PaymentFormScreen>
+  );
+};
+
+export default NoticeForm;

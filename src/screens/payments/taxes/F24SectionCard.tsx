@@ -1,0 +1,92 @@
+import House from 'lucide-react-native/icons/house';
+import Landmark from 'lucide-react-native/icons/landmark';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Plus from 'lucide-react-native/icons/plus';
+import Umbrella from 'lucide-react-native/icons/umbrella';
+import { useTranslation } from 'react-i18next';
+import { describeF24Row } from '../../../../domain/taxes/describeF24Row';
+import type { F24 } from '../../../../domain/taxes/f24';
+import {
+  SECTION_NAMES,
+  type F24Section,
+} from '../../../../domain/taxes/f24Row';
+import {
+  balanceCents,
+  freeRows,
+  hasSection,
+  rowsOf,
+} from '../../../../domain/taxes/f24Sheet';
+import { tributeMeaning } from '../../../../domain/taxes/tributeHints';
+import { useFormat } from '../../../helper/useFormat';
+import { useLanguage } from '../../../i18n/useLanguage';
+import Amount from '../../components/Amount';
+import IconButton from '../../components/IconButton';
+import ListRow from '../../components/ListRow';
+import RowGroup from '../../components/RowGroup';
+
+const ICONS = { ER: Landmark, INPS: Umbrella, RG: MapPinned, EL: House };
+
+interface Props {
+  section: F24Section;
+  sheet: F24;
+  /** The index is among all the form's rows; a new row has the one after the last. */
+  onOpenRow(index: number): void;
+}
+
+const F24SectionCard = ({ section, sheet, onOpenRow }: Props) => {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const format = useFormat();
+  const name = SECTION_NAMES[section][language];
+  const rows = rowsOf(sheet.rows, section);
+  const isOnForm = hasSection(sheet.form, section);
+  if (!isOnForm && rows.length === 0) return null;
+
+  const isFull = !isOnForm || freeRows(sheet, section) <= 0;
+  const summary = rows.length
+    ? t('taxes.f24.sectionTotal', { amount: format.money(balanceCents(rows)) })
+    : t(`taxes.f24.sections.${section}`);
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={ICONS[section]}
+        iconTone={rows.length ? 'accent' : 'soft'}
+        title={name}
+        subtitle={isFull ? `${summary} · ${t('taxes.f24.full')}` : summary}
+        action={
+          !isFull && (
+            <IconButton
+              icon={Plus}
+              label={t('taxes.f24.addRow', { section: name })}
+              onPress={() => onOpenRow(sheet.rows.length)}
+            />
+          )
+        }
+      />
+      {sheet.rows.map(
+        (row, index) =>
+          row.section === section && (
+            <ListRow
+              key={index}
+              title={[row.code, tributeMeaning(row, language)]
+                .filter(Boolean)
+                .join(' · ')}
+              subtitle={describeF24Row(row, language)}
+              trailing={
+                <Amount
+                  cents={balanceCents([row])}
+                  tone={row.creditCents ? 'error' : 'text'}
+                  alwaysShown
+                />
+              }
+              chevron
+              onPress={() => onOpenRow(index)}
+            />
+          ),
+      )}
+    </RowGroup>
+  );
+};
+
+export default F24SectionCard;
