@@ -1,3 +1,44 @@
+import { bookMovement } from '../../domain/accounts/backoffice';
+import { addDays } from '../../domain/calendar/days';
+import { decideApplication } from '../../domain/products/backoffice';
+import { acceptWithCode, applyAndSign } from '../signAsCustomer';
 import type { DemoPart } from './demoPart';
+import { publishOffers } from './offers';
+import { DEMO_PROPOSALS, propose } from './proposals';
 
-export const products: DemoPart = {};
+const DEPOSIT_CENTS = 500_000;
+
+export const products: DemoPart = {
+  async seed({ bank, today, customer }) {
+    await publishOffers(bank.backoffice);
+    const giulia = await customer('giulia');
+
+    await propose(bank, giulia.id, DEMO_PROPOSALS.lapsed);
+    await acceptWithCode(
+      giulia,
+      await propose(bank, giulia.id, DEMO_PROPOSALS.recent),
+    );
+    await propose(bank, giulia.id, DEMO_PROPOSALS.fresh);
+
+    // The deposit has money of its own, so the balance that the other parts set is kept.
+    const { id: accountId } = await giulia.mainAccount();
+    await bank.backoffice.call(bookMovement, {
+      params: { id: accountId },
+      body: {
+        amountCents: DEPOSIT_CENTS,
+        description: 'Rimborso obbligazione a scadenza',
+        category: 'savings',
+        bookingDate: addDays(today, -4),
+      },
+    });
+    const deposit = await applyAndSign(giulia, 'timeDeposit', {
+      accountId,
+      amountCents: DEPOSIT_CENTS,
+      months: 12,
+    });
+    await bank.backoffice.call(decideApplication, {
+      params: deposit,
+      body: { decision: 'approved' },
+    });
+  },
+};

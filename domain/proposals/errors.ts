@@ -1,1 +1,4 @@
-export const proposalsErrors = {};
+export const proposalsErrors = {
+  proposalExpired: 409,
+  proposalAnswered: 409,
+};

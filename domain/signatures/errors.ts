@@ -1,1 +1,6 @@
-export const signaturesErrors = {};
+export const signaturesErrors = {
+  documentsNotOpened: 409,
+  alreadySigned: 409,
+  pdfUnreadable: 422,
+  pdfAlreadySigned: 422,
+};

@@ -1,5 +1,40 @@
 import type * as italian from '../it/signatures';
 
-export const words: typeof italian.words = {};
+export const words: typeof italian.words = {
+  headings: {
+    toSign_one: 'Document to read',
+    toSign_other: 'Documents to read',
+    readOnly_one: 'Document',
+    readOnly_other: 'Documents',
+    signed_one: 'Signed document',
+    signed_other: 'Signed documents',
+  },
+  states: {
+    unopened: 'To open',
+    opened: 'Opened',
+    readOnly: 'Read-only',
+    signed: 'Signed copy',
+  },
+  pages_one: '1 page',
+  pages_other: '{{count}} pages',
+  stillToOpen_one: '1 document to open before you can sign',
+  stillToOpen_other: '{{count}} documents to open before you can sign',
+  nextDocument: 'Next document',
+  doneReading: 'I have read it',
+  consent_one:
+    'With the code you electronically sign this document, exactly as you read it.',
+  consent_other:
+    'With the code you electronically sign these documents, exactly as you read them.',
+  sign: 'Sign',
+  backToDocuments: 'Back to the documents',
+  signedBy: 'Signed by {{name}}, {{when}}.\nReference {{reference}}',
+  shareCopy: 'Share the signed copy',
+  cannotShare: 'The document could not be shared.',
+};
 
-export const errors: typeof italian.errors = {};
+export const errors: typeof italian.errors = {
+  documentsNotOpened: 'Open every document before you sign.',
+  alreadySigned: 'You have already signed this application.',
+  pdfUnreadable: 'The PDF could not be opened.',
+  pdfAlreadySigned: 'The PDF already has a digital signature.',
+};

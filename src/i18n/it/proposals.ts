@@ -1,3 +1,47 @@
-export const words = {};
+export const words = {
+  title: 'Proposte',
+  one: 'Proposta',
+  past: 'Archivio',
+  banner_one: 'Una nuova proposta dal tuo consulente',
+  banner_other: '{{count}} nuove proposte dal tuo consulente',
+  adviser: 'Consulente di finanza etica · {{day}}',
+  expiry: 'Scadenza: {{day}}',
+  statuses: {
+    new: 'Nuova',
+    read: 'Letta',
+    accepted: 'Accettata',
+    declined: 'Rifiutata',
+    expired: 'Scaduta',
+  },
+  notes: {
+    waiting:
+      'Accettare non dispone alcun ordine: il tuo consulente ti ricontatta per darvi seguito.',
+    accepted:
+      'Il tuo consulente ti ricontatterà per i prossimi passi. La firma non ha disposto alcun ordine.',
+    declined:
+      'Hai rifiutato questa proposta. Puoi ancora leggerne il documento.',
+    expired:
+      'Questa proposta è scaduta e puoi solo leggerla. Se ti interessa, chiedine una nuova al tuo consulente.',
+  },
+  accept: 'Accetta e firma',
+  signTitle: 'Firma la proposta',
+  accepted: 'Proposta accettata',
+  decline: {
+    action: 'Rifiuta',
+    title: 'Rifiutare la proposta?',
+    message: 'Il tuo consulente vedrà la risposta e non potrai più accettarla.',
+    confirm: 'Rifiuta la proposta',
+    done: 'Proposta rifiutata',
+  },
+  empty: {
+    title: 'Nessuna proposta',
+    message:
+      'Quando un consulente prepara una proposta di investimento per te, la trovi qui.',
+    action: 'Trova un consulente',
+  },
+};
 
-export const errors = {};
+export const errors = {
+  proposalExpired: 'La proposta è scaduta e non puoi più rispondere.',
+  proposalAnswered: 'Hai già risposto a questa proposta.',
+};
