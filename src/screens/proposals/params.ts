@@ -1,3 +1,5 @@
 export type ProposalsParams = {
   Proposals: undefined;
+  Proposal: { id: string };
+  AcceptProposal: { id: string };
 };

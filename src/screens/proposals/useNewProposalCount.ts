@@ -1,1 +1,12 @@
-export const useNewProposalCount = (): number => 0;
+import { MINUTE_MS } from '../../../domain/calendar/days';
+import { useListProposalsQuery } from '../../store/api/proposals';
+
+export function useNewProposals() {
+  const { data } = useListProposalsQuery(undefined, {
+    pollingInterval: MINUTE_MS,
+    skipPollingIfUnfocused: true,
+  });
+  return data?.items.filter(({ status }) => status === 'new') ?? [];
+}
+
+export const useNewProposalCount = () => useNewProposals().length;

@@ -1,0 +1,73 @@
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/routes';
+import {
+  useAcceptProposalMutation,
+  useChallengeProposalMutation,
+  useGetProposalQuery,
+} from '../../store/api/proposals';
+import Button from '../components/Button';
+import Card from '../components/Card';
+import QueryState from '../components/QueryState';
+import ResultScreen from '../components/ResultScreen';
+import Screen from '../components/Screen';
+import Text from '../components/Text';
+import DocumentList from '../signatures/DocumentList';
+import SigningScreen from '../signatures/SigningScreen';
+import SubjectHeading from '../signatures/SubjectHeading';
+
+const AcceptProposalScreen = ({
+  route: { params },
+  navigation,
+}: ScreenProps<'AcceptProposal'>) => {
+  const { t } = useTranslation();
+  const query = useGetProposalQuery({ params });
+  const [challenge] = useChallengeProposalMutation();
+  const [accept] = useAcceptProposalMutation();
+  const title = t('proposals.signTitle');
+
+  if (!query.data) {
+    return (
+      <Screen title={title}>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  const summary = (
+    <SubjectHeading
+      icon={FilePenLine}
+      title={query.data.title}
+      subtitle={query.data.adviserName}
+    />
+  );
+
+  return (
+    <SigningScreen
+      subject={query.data}
+      title={title}
+      summary={summary}
+      requestChallenge={() => challenge({ params }).unwrap()}
+      confirm={body => accept({ params, body }).unwrap()}
+      refetch={query.refetch}
+      renderResult={signed => (
+        <ResultScreen
+          status="success"
+          title={t('proposals.accepted')}
+          footer={
+            <Button label={t('common.done')} onPress={navigation.goBack} />
+          }
+        >
+          <Card>
+            {summary}
+            <Text variant="small" tone="muted">
+              {t('proposals.notes.accepted')}
+            </Text>
+          </Card>
+          <DocumentList subject={signed} />
+        </ResultScreen>
+      )}
+    />
+  );
+};
+
+export default AcceptProposalScreen;

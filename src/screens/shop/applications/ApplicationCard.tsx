@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import type { Application } from '../../../../domain/products/application';
+import { useFormat } from '../../../helper/useFormat';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import SubjectHeading from '../../signatures/SubjectHeading';
+import StatusBadge from './StatusBadge';
+import { useApplicationHeading } from './useApplicationHeading';
+
+interface Props {
+  application: Application;
+  onPress?(): void;
+  children?: ReactNode;
+}
+
+const ApplicationCard = ({ application, onPress, children }: Props) => {
+  const format = useFormat();
+  const headingOf = useApplicationHeading();
+  const { status, decidedAt, signedAt, createdAt } = application;
+  return (
+    <Card onPress={onPress}>
+      <SubjectHeading {...headingOf(application)} />
+      <Row wrap gap={8} justify="space-between">
+        <StatusBadge status={status} />
+        <Text variant="caption" tone="muted">
+          {format.relativeDay(decidedAt ?? signedAt ?? createdAt, 'medium')}
+        </Text>
+      </Row>
+      {children}
+    </Card>
+  );
+};
+
+export default ApplicationCard;

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../../navigation/routes';
+import {
+  useChallengeApplicationMutation,
+  useGetApplicationQuery,
+  useSignApplicationMutation,
+} from '../../../store/api/products';
+import QueryState from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import SigningScreen from '../../signatures/SigningScreen';
+import SubjectHeading from '../../signatures/SubjectHeading';
+import ApplicationSent from './ApplicationSent';
+import { useApplicationHeading } from './useApplicationHeading';
+
+const SignApplicationScreen = ({
+  route: { params },
+}: ScreenProps<'SignApplication'>) => {
+  const { t } = useTranslation();
+  const headingOf = useApplicationHeading();
+  const query = useGetApplicationQuery({ params });
+  const [challenge] = useChallengeApplicationMutation();
+  const [sign] = useSignApplicationMutation();
+  const application = query.data;
+  const title = t('products.application.sign');
+
+  return application ? (
+    <SigningScreen
+      subject={application}
+      title={title}
+      summary={<SubjectHeading {...headingOf(application)} />}
+      requestChallenge={() => challenge({ params }).unwrap()}
+      confirm={body => sign({ params, body }).unwrap()}
+      refetch={query.refetch}
+      renderResult={signed => <ApplicationSent application={signed} />}
+    />
+  ) : (
+    <Screen title={title}>
+      <QueryState query={query}>{() => null}</QueryState>
+    </Screen>
+  );
+};
+
+export default SignApplicationScreen;

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { PLAN_NAMES } from '../../../../domain/products/currentAccount';
+import {
+  PRODUCT_RULES,
+  type ProductTerms,
+} from '../../../../domain/products/products';
+import { useFormat } from '../../../helper/useFormat';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { PRODUCT_LOOKS } from '../productLooks';
+
+/** Names an application by its product and its main terms. */
+export function useApplicationHeading() {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const language = useLanguage();
+
+  const summarise = ({ product, params }: ProductTerms) => {
+    switch (product) {
+      case 'currentAccount':
+        return t('products.planNamed', {
+          plan: PLAN_NAMES[params.plan][language],
+        });
+      case 'creditCard':
+        return t('products.limitOf', {
+          amount: money(params.limitCents, { compact: true }),
+        });
+      default:
+        return t('products.amountOver', {
+          amount: money(params.amountCents, { compact: true }),
+          months: params.months,
+        });
+    }
+  };
+
+  return (terms: ProductTerms) => ({
+    icon: PRODUCT_LOOKS[terms.product].icon,
+    title: PRODUCT_RULES[terms.product].name[language],
+    subtitle: summarise(terms),
+  });
+}

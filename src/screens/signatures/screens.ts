@@ -1,0 +1,3 @@
+import DocumentScreen from './DocumentScreen';
+
+export const signaturesScreens = { Document: () => DocumentScreen };
