@@ -42,22 +42,19 @@ export async function pageMovements(
     ...filter
   }: PageRequest,
 ) {
-  const values: unknown[] = [
-    customerId,
-    accountId,
-    ...readCursor(cursor),
-    limit + 1,
-  ];
+  const values: unknown[] = [customerId, accountId, ...readCursor(cursor)];
   const bind: Bind = value => `$${values.push(value)}`;
   const conditions = conditionsOf(filter, bind);
   if (filter.status)
     conditions.push(`pending = ${bind(filter.status === 'pending')}`);
   const filtered = conditions.length > 0;
   const wanted = ['account_id = $2', ...conditions].join(' and ');
+  // In the text, since PostgreSQL plans anew each time when the limit is a parameter.
+  const rowsToRead = limit + 1;
 
   const bookedPage = `from ${BOOKED}
     where ${wanted} and (booking_date, position) < ($3, $4)
-    order by booking_date desc, position desc limit $6`;
+    order by booking_date desc, position desc limit ${rowsToRead}`;
   const booked = filtered
     ? `from ${BOOKED} where id = any(array(select id ${bookedPage}))`
     : bookedPage;
@@ -69,7 +66,7 @@ export async function pageMovements(
       where ${wanted} and (booking_date, position, id::text) < ($3, $4, $5)
     ) movements
     where exists (select from accounts where id = $2 and customer_id = $1)
-    order by booking_date desc, position desc, id desc limit $6`;
+    order by booking_date desc, position desc, id desc limit ${rowsToRead}`;
 
   const rows = await (filtered ? db.unprepared : db.all)<Row>(sql, values);
   if (rows.length === 0) await findAccount(db, customerId, accountId);

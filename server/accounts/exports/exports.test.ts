@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test } from 'vitest';
 import { bankForTests } from '../../../dev/testing/bankForTests';
 import { customerWithHistory } from '../../../dev/testing/customerWithHistory';
 import { holdFunds } from '../../../dev/testing/holdFunds';
@@ -12,6 +12,7 @@ const bank = bankForTests({ now: '2027-03-10T10:00:00Z' });
 const FEBRUARY = { from: '2027-02-01', to: '2027-02-28' };
 
 let customer;
+let holdId;
 const download = (endpoint, query) =>
   customer.call(endpoint, { params: customer.params, query });
 
@@ -22,9 +23,9 @@ beforeAll(async () => {
     ['2027-02-28', 5, '-1+2', '@home'],
     ['2027-03-01', -700, 'Pane'],
   ]);
-  const holdId = await holdFunds(bank, customer.accountId, 4000);
-  return () => releaseHold(bank.db, holdId);
+  holdId = await holdFunds(bank, customer.accountId, 4000);
 });
+afterAll(() => releaseHold(bank.db, holdId));
 
 test('an Italian CSV has semicolons and decimal commas, and no formulas', async () => {
   const csv = await download(exportMovements, FEBRUARY);

@@ -3,7 +3,7 @@ import { Problem } from '../../http/Problem';
 import { pageMovements } from '../pageMovements';
 import type { ExportRequest } from './exportRequest';
 
-/** About a hundred pages, which are set well within the app's time-out. */
+/** Some sixty pages, which are set well within the app's time-out. */
 export const MAX_STATEMENT_MOVEMENTS = 2000;
 
 /** Reads from one snapshot, so that the movements lead from one balance to the other. */

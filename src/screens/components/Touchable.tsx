@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -6,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useReportActivity } from '../../hooks/useReportActivity';
-import { useOnline } from './contexts';
+import { PullingContext, useOnline } from './contexts';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -43,9 +44,10 @@ const Touchable = ({
 }: TouchableProps) => {
   const blocked = useBlocked({ disabled, needsNetwork });
   const reportActivity = useReportActivity();
+  const pulling = useContext(PullingContext);
   const press = () => {
     reportActivity();
-    onPress?.();
+    if (!pulling.current) onPress?.();
   };
 
   return (

@@ -1,11 +1,12 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View, type NativeScrollEvent } from 'react-native';
 import {
   GestureDetector,
   useNativeGesture,
   usePanGesture,
+  useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -14,6 +15,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { makeStyles, radius, TOUCH_TARGET, useTheme } from '../../../theme';
+import { PullingContext } from '../contexts';
 import Touchable from '../Touchable';
 
 const TRIGGER_DISTANCE = 56;
@@ -35,7 +37,7 @@ const PullToRefresh = ({ onRefresh, children }: Props) => {
   const { colours } = useTheme();
   const styles = useStyles();
   const [atTop, setAtTop] = useState(true);
-  const [pulling, setPulling] = useState(false);
+  const pulling = useRef(false);
   const [refreshing, setRefreshing] = useState(false);
   const distance = useSharedValue(0);
   const slideTo = (target: number) => distance.set(withTiming(target));
@@ -48,8 +50,12 @@ const PullToRefresh = ({ onRefresh, children }: Props) => {
     slideTo(0);
   };
 
+  const grab = () => {
+    pulling.current = true;
+  };
+
   const release = (farEnough: boolean) => {
-    setPulling(false);
+    setTimeout(() => (pulling.current = false));
     if (farEnough) void refresh();
     else slideTo(0);
   };
@@ -60,10 +66,9 @@ const PullToRefresh = ({ onRefresh, children }: Props) => {
     activeOffsetY: 12,
     failOffsetY: -8,
     failOffsetX: [-12, 12],
-    simultaneousWith: scroll,
     onActivate: () => {
       'worklet';
-      scheduleOnRN(setPulling, true);
+      scheduleOnRN(grab);
     },
     onUpdate: ({ translationY }) => {
       'worklet';
@@ -74,6 +79,7 @@ const PullToRefresh = ({ onRefresh, children }: Props) => {
       scheduleOnRN(release, distance.get() >= TRIGGER_DISTANCE);
     },
   });
+  const gestures = useSimultaneousGestures(scroll, pull);
 
   const slide = useAnimatedStyle(() => ({
     opacity: Math.min(distance.get() / TRIGGER_DISTANCE, 1),
@@ -84,34 +90,32 @@ const PullToRefresh = ({ onRefresh, children }: Props) => {
   }));
 
   return (
-    <GestureDetector gesture={pull} touchAction="manipulation">
-      <View collapsable={false} style={styles.area}>
-        <Animated.View style={[styles.indicator, slide]}>
-          <Touchable
-            aria-label={t('common.refresh')}
-            aria-busy={refreshing}
-            onPress={refresh}
-            onFocus={() => slideTo(TRIGGER_DISTANCE)}
-            onBlur={() => slideTo(0)}
-            style={styles.disc}
-          >
-            {refreshing ? (
-              <ActivityIndicator aria-hidden color={colours.accent} />
-            ) : (
-              <RefreshCw size={20} color={colours.accent} />
-            )}
-          </Touchable>
-        </Animated.View>
+    <View collapsable={false} style={styles.area}>
+      <Animated.View style={[styles.indicator, slide]}>
+        <Touchable
+          aria-label={t('common.refresh')}
+          aria-busy={refreshing}
+          onPress={refresh}
+          onFocus={() => slideTo(TRIGGER_DISTANCE)}
+          onBlur={() => slideTo(0)}
+          style={styles.disc}
+        >
+          {refreshing ? (
+            <ActivityIndicator aria-hidden color={colours.accent} />
+          ) : (
+            <RefreshCw size={20} color={colours.accent} />
+          )}
+        </Touchable>
+      </Animated.View>
+      <PullingContext value={pulling}>
         <GestureDetector
-          gesture={scroll}
+          gesture={gestures}
           touchAction={atTop ? 'pan-down' : 'pan-y'}
         >
           {children(event => setAtTop(event.nativeEvent.contentOffset.y < 1))}
         </GestureDetector>
-        {/* Letting go over a card must not press it. */}
-        {pulling && <View style={styles.shield} />}
-      </View>
-    </GestureDetector>
+      </PullingContext>
+    </View>
   );
 };
 
@@ -129,5 +133,4 @@ const useStyles = makeStyles(({ colours }) => ({
     backgroundColor: colours.card,
     boxShadow: '0 2px 10px rgba(12, 22, 36, 0.3)',
   },
-  shield: { position: 'absolute', inset: 0 },
 }));
