@@ -40,7 +40,7 @@ const Frame = ({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <StatusBar barStyle="light-content" />
       <View
-        style={{ paddingTop: top }}
+        style={[styles.bar, { paddingTop: top }]}
         onLayout={({ nativeEvent: { layout } }) => {
           if (layout.height > 0) setBarHeight(layout.height);
         }}
@@ -69,6 +69,7 @@ export default Frame;
 
 const useStyles = makeStyles(({ colours }) => ({
   screen: { flex: 1, backgroundColor: colours.page },
+  bar: { zIndex: 1 },
   banner: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   footer: { gap: 10, paddingHorizontal: space.lg, paddingTop: space.md },
 }));
