@@ -1,5 +1,6 @@
 import { areas } from './areas';
 import { openDatabase } from './database/database';
+import { requireMigrations } from './database/migrate';
 import { connectGateways } from './gateways/gateway';
 import { createApp } from './http/createApp';
 import { listen } from './http/listen';
@@ -16,6 +17,7 @@ export async function startServer(
     settings.DATABASE_POOL_SIZE,
     log,
   );
+  await requireMigrations(db);
   const services: Services = {
     ...handedIn,
     db,

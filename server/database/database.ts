@@ -1,5 +1,5 @@
 import {
-  Pool,
+  type Pool,
   TypeOverrides,
   types,
   type PoolClient,
@@ -8,6 +8,7 @@ import {
 import { Problem } from '../http/Problem';
 import type { Log } from '../log';
 import { StartupError } from '../StartupError';
+import { createPool } from './pool';
 
 /** Plain SQL, prepared on first use. Columns come back in camelCase. */
 export interface Queries {
@@ -26,10 +27,6 @@ export interface Database extends Queries {
   transaction<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
-
-const CONNECT_TIMEOUT_MS = 10_000;
-// A process that hangs mid-transaction must not keep an account locked.
-const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 const { INT8, DATE, TIMESTAMPTZ } = types.builtins;
 const parseMoment = types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
@@ -105,19 +102,10 @@ export async function openDatabase(
   poolSize: number,
   log: Log,
 ): Promise<Database> {
-  const pool = new Pool({
-    connectionString: url,
-    max: poolSize,
-    types: columnTypes,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-  });
-  // The pool replaces a cut connection, but an error with no listener ends the process.
-  const noteLoss = (error: Error) =>
-    log.warn({ error }, 'database connection lost');
-  pool
-    .on('error', noteLoss)
-    .on('connect', client => client.on('error', noteLoss));
+  const pool = createPool(
+    { connectionString: url, max: poolSize, types: columnTypes },
+    log,
+  );
 
   await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
     const place = url.replace(/^.*?\/\/(.*@)?|\?.*$/g, '');

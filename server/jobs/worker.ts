@@ -1,4 +1,5 @@
 import { Logger, run, type TaskList } from 'graphile-worker';
+import { createPool } from '../database/pool';
 import type { Services } from '../services';
 import type { Job } from './job';
 
@@ -7,7 +8,7 @@ const CONCURRENT_JOBS = 100;
 const QUEUE_POOL_SIZE = 3;
 const COMPLETION_BATCH_MS = 100;
 
-export function startWorker(jobs: Job[], services: Services) {
+export async function startWorker(jobs: Job[], services: Services) {
   const { log, settings, db } = services;
   const taskList: TaskList = {};
   for (const job of jobs) {
@@ -19,8 +20,13 @@ export function startWorker(jobs: Job[], services: Services) {
       });
   }
 
+  const pgPool = createPool(
+    { connectionString: settings.DATABASE_URL, max: QUEUE_POOL_SIZE },
+    log,
+  );
   const start = () =>
     run({
+      pgPool,
       taskList,
       crontab: '',
       noHandleSignals: true,
@@ -29,8 +35,6 @@ export function startWorker(jobs: Job[], services: Services) {
       }),
       preset: {
         worker: {
-          connectionString: settings.DATABASE_URL,
-          maxPoolSize: QUEUE_POOL_SIZE,
           concurrentJobs: CONCURRENT_JOBS,
           localQueue: { size: CONCURRENT_JOBS + 1 },
           completeJobBatchDelay: COMPLETION_BATCH_MS,
@@ -40,8 +44,9 @@ export function startWorker(jobs: Job[], services: Services) {
     });
 
   // The queue installs its own tables on starting, so processes take turns.
-  return db.transaction(async tx => {
+  const runner = await db.transaction(async tx => {
     await tx.run("select pg_advisory_xact_lock(hashtext('start worker'))");
     return start();
   });
+  return { stop: () => runner.stop().then(() => pgPool.end()) };
 }
