@@ -13,6 +13,8 @@ export interface Payee {
   reason?: string;
   /** Silence about a transfer for this long after its first pacs.008. */
   answerAfterMs?: number;
+  /** Sends each accepted transfer back after this long. */
+  returnAfterMs?: number;
 }
 
 const BANK_NAMES: Record<string, string> = {

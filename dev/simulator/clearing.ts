@@ -32,6 +32,7 @@ interface Decision {
 export function playClearing(
   { gateways, books, clock }: World,
   payees: Map<string, Payee>,
+  onAccepted: (transfer: CreditTransfer) => void,
 ) {
   const decisions = new Map<string, Decision>();
   const seen = new Map<
@@ -76,6 +77,7 @@ export function playClearing(
     if (!decision.rejectReason) {
       books.push({ gateway: 'clearing', reference, amountCents });
       seenBy(payeeIban).receivedCents += amountCents;
+      onAccepted(transfer);
     }
     return decision;
   }

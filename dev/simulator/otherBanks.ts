@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { romeDay } from '../../domain/calendar/days';
 import { returnTransfer } from '../../domain/transfers/backoffice';
 import { matchPayee } from '../../domain/transfers/matchPayee';
@@ -96,29 +97,39 @@ function playSenders({ controls, books, clock, bank }: World) {
     response.json(report);
   });
 
-  controls.post('/returns', async (request, response) => {
-    const { reference, reason = 'AC04' } = request.body as {
-      reference: string;
-      reason?: string;
-    };
+  async function sendBack(reference: string, reason = 'AC04') {
     const paid = books.find(
       entry => entry.gateway === 'clearing' && entry.reference === reference,
     );
-    if (paid) {
-      await bank().backoffice.call(returnTransfer, {
-        body: { reference, reason },
-      });
-      bookOnce(`return:${reference}`, paid.amountCents);
-    }
-    response.status(paid ? 204 : 404).end();
+    if (!paid) return false;
+    await bank().backoffice.call(returnTransfer, {
+      body: { reference, reason },
+    });
+    bookOnce(`return:${reference}`, paid.amountCents);
+    return true;
+  }
+
+  controls.post('/returns', async (request, response) => {
+    const { reference, reason } = request.body as {
+      reference: string;
+      reason?: string;
+    };
+    response.status((await sendBack(reference, reason)) ? 204 : 404).end();
   });
+  return sendBack;
 }
 
 export function playOtherBanks(world: World) {
   const payees = new Map<string, Payee>();
-  const seenBy = playClearing(world, payees);
+  const sendBack = playSenders(world);
+  const seenBy = playClearing(world, payees, ({ payeeIban, transactionId }) => {
+    const delayMs = payees.get(payeeIban)?.returnAfterMs;
+    if (!delayMs) return;
+    sleep(delayMs, transactionId, { ref: false })
+      .then(sendBack)
+      .catch(console.error);
+  });
   playDirectoryAndVop(world, payees);
-  playSenders(world);
 
   world.controls.put('/payees/:iban', (request, response) => {
     payees.set(request.params.iban, request.body as Payee);

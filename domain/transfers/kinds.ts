@@ -1,20 +1,23 @@
 import { DAY_MS } from '../calendar/days';
+import { numericDay } from '../calendar/numericDay';
 import type { Bilingual } from '../language';
 import type { KindRules } from '../payments/kindRules';
 import { inGroupsOfFour } from '../text';
 import { REJECT_REASONS } from './rejectReasons';
+import { arrivalDay } from './schedule';
 import {
   transferPayloadSchema,
   type TransferDetails,
   type TransferPayload,
 } from './transfer';
 
+type TransferRules = KindRules<TransferPayload, TransferDetails>;
+
+const ARRIVAL = { it: 'Arrivo previsto', en: 'Expected arrival' };
 const BANK = { it: 'Banca', en: 'Bank' };
 const PURPOSE = { it: 'Causale', en: 'Purpose' };
 
-const transferRules = (
-  title: Bilingual,
-): KindRules<TransferPayload, TransferDetails> => ({
+const transferRules = (title: Bilingual): TransferRules => ({
   title,
   category: 'transfers',
   payloadSchema: transferPayloadSchema,
@@ -36,11 +39,25 @@ const transferRules = (
   reasons: REJECT_REASONS,
 });
 
-export const transfersKinds = {
-  transfer: {
-    ...transferRules({ it: 'Bonifico', en: 'Transfer' }),
-    schedulable: true,
+const standard = transferRules({ it: 'Bonifico', en: 'Transfer' });
+
+const transfer: TransferRules = {
+  ...standard,
+  schedulable: true,
+  facts(payment, language) {
+    const { details, executionDate } = payment;
+    const arrival = details.internal
+      ? executionDate
+      : arrivalDay(executionDate);
+    return [
+      ...standard.facts(payment, language),
+      { label: ARRIVAL[language], value: numericDay(arrival) },
+    ];
   },
+};
+
+export const transfersKinds = {
+  transfer,
   instantTransfer: transferRules({
     it: 'Bonifico istantaneo',
     en: 'Instant transfer',

@@ -1,1 +1,9 @@
-export const transfersScreens = {};
+import PayeeCheckScreen from './PayeeCheckScreen';
+import PaymentLimitsScreen from './PaymentLimitsScreen';
+import TransferScreen from './TransferScreen';
+
+export const transfersScreens = {
+  Transfer: () => TransferScreen,
+  PayeeCheck: () => PayeeCheckScreen,
+  PaymentLimits: () => PaymentLimitsScreen,
+};

@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import {
+  DAILY_CAP_CENTS,
+  TRANSFER_CAP_CENTS,
+} from '../../../../domain/payments/limits';
+import { useErrorText } from '../../../helper/useErrorText';
+import { useFormat } from '../../../helper/useFormat';
+import { useGetInstantLimitsQuery } from '../../../store/api/transfers';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import FormAmountField from '../../components/FormAmountField';
+import Notice from '../../components/Notice';
+import QueryState from '../../components/QueryState';
+import Screen from '../../components/Screen';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import BankCapsCard from './BankCapsCard';
+import RaiseLimitsStep from './RaiseLimitsStep';
+import { useLimitsForm } from './useLimitsForm';
+
+const FIELDS = [
+  { name: 'perPayment', capCents: TRANSFER_CAP_CENTS },
+  { name: 'perDay', capCents: DAILY_CAP_CENTS },
+] as const;
+
+const PaymentLimitsScreen = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const query = useGetInstantLimitsQuery();
+  const { form, saving, raised, submit, finish, abandonRaise } = useLimitsForm(
+    query.data,
+  );
+  const { isDirty } = form.formState;
+  if (raised)
+    return (
+      <RaiseLimitsStep
+        limits={raised}
+        onRaised={finish}
+        onBack={abandonRaise}
+      />
+    );
+
+  const footer = query.data && (
+    <>
+      {saving.error && (
+        <Notice tone="error" message={errorText(saving.error)} />
+      )}
+      <Button
+        label={t('transfers.limits.save')}
+        onPress={submit}
+        loading={saving.isLoading}
+        disabled={!isDirty}
+        needsNetwork
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('transfers.limits.title')} footer={footer}>
+      <QueryState query={query}>
+        {() => (
+          <>
+            <BankCapsCard />
+            <Section title={t('transfers.limits.own')}>
+              <Card>
+                <Text variant="small" tone="muted">
+                  {t('transfers.limits.explanation')}
+                </Text>
+                {FIELDS.map(({ name, capCents }) => (
+                  <FormAmountField
+                    key={name}
+                    control={form.control}
+                    name={name}
+                    large={false}
+                    label={t(`transfers.limits.${name}`)}
+                    placeholder={t('transfers.limits.none')}
+                    hint={t('transfers.limits.upTo', {
+                      amount: format.money(capCents, { compact: true }),
+                    })}
+                  />
+                ))}
+              </Card>
+            </Section>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default PaymentLimitsScreen;
