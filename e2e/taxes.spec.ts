@@ -22,9 +22,13 @@ test('an F24 is filled in, scheduled, and cancelled from Coming up', async ({
   await phone.tap('Search the common codes');
   await fillRow(tools, { search: 'other build' });
   await phone.tap('IMU, other buildings');
-  await fillRow(tools, { entity: '35100', year: '2026', debit: '310,50' });
+  await fillRow(tools, {
+    municipality: '35100',
+    year: '2026',
+    debit: '310,50',
+  });
   await expect(phone.text(t('errors.f24Municipality'))).toBeVisible();
-  await fillRow(tools, { entity: 'g224' });
+  await fillRow(tools, { municipality: 'g224' });
   await phone.tap('Save row');
   await expect(phone.text('Section total €310.50')).toBeVisible();
 

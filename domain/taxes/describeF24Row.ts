@@ -25,7 +25,7 @@ export function describeF24Row(row: F24Row, language: Language) {
     ],
   ]);
   return [
-    ...labelled.map(({ label, value }) => `${label}\u00a0${value}`),
+    ...labelled.map(({ label, value }) => `${label} ${value}`),
     ...row.ticks.map(tick => TICK_NAMES[tick][language]),
-  ].join(' · ');
+  ].join(', ');
 }

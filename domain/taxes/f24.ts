@@ -55,7 +55,7 @@ export const f24: KindRules<F24> = {
       ['Identificativo operazione', 'Operation ID', payload.operationCode],
     ]),
     ...payload.rows.map(row => ({
-      label: `${SECTION_NAMES[row.section][language]} ${row.code} · ${describeF24Row(row, language)}`,
+      label: `${SECTION_NAMES[row.section][language]} · ${row.code}\n${describeF24Row(row, language)}`,
       value: formatMoney(row.debitCents, language),
     })),
   ],

@@ -19,7 +19,7 @@ tour('F24', async tools => {
   await phone.tap('3918');
   await phone.tap(TICK_NAMES.advance[language]);
   await fillRow(tools, {
-    entity: 'G224',
+    municipality: 'G224',
     year: '2026',
     properties: '1',
     debit: '412',
@@ -29,8 +29,8 @@ tour('F24', async tools => {
 
   await addRow('INPS');
   await fillRow(tools, {
-    entity: '5400',
-    code: 'AF',
+    office: '5400',
+    contribution: 'AF',
     registration: '12345678261100042',
     firstMonth: '2026',
     debit: '1115,16',

@@ -87,7 +87,7 @@ export const words = {
     wouldRemain: 'Resterebbero',
     next: 'Prossimi pagamenti',
     ribaToPay: 'RiBa da autorizzare',
-    after: 'Restano {{amount}}',
+    after: 'Saldo dopo: {{amount}}',
     short:
       'Il saldo non basta per pagare {{payee}}. Versa la differenza prima della scadenza.',
     assumes:

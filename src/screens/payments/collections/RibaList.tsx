@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { RibaBill } from '../../../../domain/collections/riba';
 import InboxArt from '../../../images/InboxArt';
 import { useAppNavigation } from '../../../navigation/routes';
@@ -7,6 +7,7 @@ import { space } from '../../../theme';
 import Amount from '../../components/Amount';
 import EmptyState from '../../components/EmptyState';
 import ListRow from '../../components/ListRow';
+import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import Section from '../../components/Section';
 import { KIND_LOOKS } from '../checkout/kindLooks';
@@ -30,10 +31,15 @@ const RibaList = ({ bills }: { bills: RibaBill[] }) => {
             subtitle={bill.description}
             onPress={() => navigation.navigate('RibaBill', { billId: bill.id })}
           >
-            <View style={styles.standing}>
+            <Row
+              wrap
+              gap={space.xs}
+              justify="space-between"
+              style={styles.standing}
+            >
               <RibaBadge bill={bill} />
               <Amount cents={bill.amountCents} />
-            </View>
+            </Row>
           </ListRow>
         ))}
       </RowGroup>
@@ -63,12 +69,5 @@ const RibaList = ({ bills }: { bills: RibaBill[] }) => {
 export default RibaList;
 
 const styles = StyleSheet.create({
-  standing: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.xs,
-    marginTop: space.sm,
-  },
+  standing: { marginTop: space.sm },
 });

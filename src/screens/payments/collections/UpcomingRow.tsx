@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 import { makeStyles, radius, space } from '../../../theme';
 import Amount from '../../components/Amount';
 import ListRow from '../../components/ListRow';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 
 interface Props {
@@ -41,14 +42,18 @@ const UpcomingRow = ({ payment, accountName }: Props) => {
         </View>
       }
       title={payment.payee}
-      subtitle={accountName ? `${what} · ${accountName}` : what}
-      trailing={<Amount cents={-payment.amountCents} />}
       onPress={() =>
         kind === 'riba'
           ? navigation.navigate('RibaBill', { billId: id })
           : navigation.navigate('Outcome', { operationId: id })
       }
     >
+      <Row wrap gap={0} justify="space-between">
+        <Text variant="caption" tone="muted">
+          {accountName ? `${what} · ${accountName}` : what}
+        </Text>
+        <Amount cents={-payment.amountCents} />
+      </Row>
       <Text variant="caption" tone={payment.covered ? 'muted' : 'warning'}>
         {t('collections.comingUp.after', {
           amount: format.privateMoney(payment.remainingCents),

@@ -76,7 +76,7 @@ const ArrowSlipForm = (props: SlipFormProps) => {
           name="iban"
           label={t('slips.iban')}
           dense
-          trailing={!watch('iban') && <BoxNumber number={1} />}
+          trailing={<BoxNumber number={1} />}
           {...LETTERS_AND_DIGITS}
         />
         <FormAmountField

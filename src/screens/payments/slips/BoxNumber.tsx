@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import { makeStyles, radius, space } from '../../../theme';
 import Text from '../../components/Text';
 
-/** Ties a field to its numbered box in the drawing. */
+/** Sits on a field's border, and ties it to its numbered box in the drawing. */
 const BoxNumber = ({ number }: { number: number }) => {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.disc}>
-      <Text variant="label" tone="onTint" maxFontSizeMultiplier={1.2}>
+      <Text variant="label" tone="onAccent" maxFontSizeMultiplier={1.2}>
         {number}
       </Text>
     </View>
@@ -18,12 +18,14 @@ export default BoxNumber;
 
 const useStyles = makeStyles(({ colours }) => ({
   disc: {
+    position: 'absolute',
+    top: -11,
+    right: space.sm,
     minWidth: 22,
     minHeight: 22,
-    marginRight: space.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
-    backgroundColor: colours.tint,
+    backgroundColor: colours.accent,
   },
 }));

@@ -6,8 +6,11 @@ import { NOTICE_REFUSALS } from '../../../../domain/slips/notice';
 import { useAnnouncement } from '../../../helper/accessibility';
 import { useErrorText } from '../../../helper/useErrorText';
 import { useFormat } from '../../../helper/useFormat';
+import { space } from '../../../theme';
+import Amount from '../../components/Amount';
 import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
+import Row from '../../components/Row';
 import RowGroup from '../../components/RowGroup';
 import SkeletonRows from '../../components/SkeletonRows';
 import Text from '../../components/Text';
@@ -55,11 +58,17 @@ const NoticeAnswer = ({ answer, error, askAgain, printedCents }: Props) => {
             title={notice.payee}
             subtitle={notice.reason ?? undefined}
           >
-            {notice.dueDate && (
+            <Row wrap gap={space.xs} justify="space-between">
               <Text variant="caption" tone={isLate ? 'warning' : 'text'}>
-                {t('slips.dueBy', { day: format.day(notice.dueDate) })}
+                {notice.dueDate &&
+                  t('slips.dueBy', {
+                    day: format.day(notice.dueDate, 'medium'),
+                  })}
               </Text>
-            )}
+              {notice.amountCents !== null && (
+                <Amount cents={notice.amountCents} alwaysShown />
+              )}
+            </Row>
           </ListRow>
         </RowGroup>
       )}

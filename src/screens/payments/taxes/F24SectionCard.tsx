@@ -19,8 +19,8 @@ import {
 import { tributeMeaning } from '../../../../domain/taxes/tributeHints';
 import { useFormat } from '../../../helper/useFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useTheme } from '../../../theme';
 import Amount from '../../components/Amount';
-import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 
@@ -37,6 +37,7 @@ const F24SectionCard = ({ section, sheet, onOpenRow }: Props) => {
   const { t } = useTranslation();
   const language = useLanguage();
   const format = useFormat();
+  const { colours } = useTheme();
   const name = SECTION_NAMES[section][language];
   const rows = rowsOf(sheet.rows, section);
   const isOnForm = hasSection(sheet.form, section);
@@ -54,15 +55,9 @@ const F24SectionCard = ({ section, sheet, onOpenRow }: Props) => {
         iconTone={rows.length ? 'accent' : 'soft'}
         title={name}
         subtitle={isFull ? `${summary} · ${t('taxes.f24.full')}` : summary}
-        action={
-          !isFull && (
-            <IconButton
-              icon={Plus}
-              label={t('taxes.f24.addRow', { section: name })}
-              onPress={() => onOpenRow(sheet.rows.length)}
-            />
-          )
-        }
+        label={`${t('taxes.f24.addRow', { section: name })}. ${summary}`}
+        accessory={!isFull && <Plus size={22} color={colours.accent} />}
+        onPress={isFull ? undefined : () => onOpenRow(sheet.rows.length)}
       />
       {sheet.rows.map(
         (row, index) =>

@@ -108,7 +108,7 @@ const VehicleTaxScreen = ({ route }: ScreenProps<'VehicleTax'>) => {
               name="plate"
               label={t('taxes.vehicle.plate')}
               large
-              valid={parsePlate(vehicleType, plate).ok}
+              valid={parsePlate(vehicleType, plate).ok && !asked}
               returnKeyType="search"
               onChangeText={() => setAsked(undefined)}
               onSubmitEditing={payment.submit}
