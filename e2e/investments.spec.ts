@@ -48,6 +48,7 @@ test('a customer with no investments buys a fund from the catalogue', async ({
   await phone.tap('Done');
   await expect(phone.text('30.500 units')).toBeVisible();
   await phone.tap('Back');
+  await phone.tap('Back');
   await expect(phone.text('−€3.05 (−0.99%) since purchase')).toBeVisible();
   expect(await anna.balances()).toEqual({
     available: 69_045,

@@ -62,7 +62,7 @@ test('reads back whatever it writes', () => {
       (type, language, count) => {
         const value = Big(steps[type]).times(count).toFixed();
         expect(
-          parseQuantity(formatQuantity(type, value, language), type, language),
+          parseQuantity(formatQuantity(value, language), type, language),
         ).toEqual({ ok: true, value });
       },
     ),

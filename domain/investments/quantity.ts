@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { Bilingual, Language } from '../language';
+import type { Language } from '../language';
 import { formatDecimal } from '../money/formatMoney';
 import { AMBIGUOUS, splitDigits } from '../money/parseAmount';
 import { accept, refuse } from '../parsed';
@@ -51,15 +51,24 @@ export function parseQuantity(
   return fault ? refuse(fault) : accept(quantity);
 }
 
-export const formatQuantity = (
-  type: InstrumentType,
-  quantity: string,
-  language: Language,
-) =>
-  formatDecimal(
-    Big(quantity).toFixed(type === 'fund' ? QUANTITY_PLACES : 0),
+export function formatQuantity(quantity: string, language: Language) {
+  const units = Big(quantity);
+  return formatDecimal(
+    units.toFixed(units.mod(1).eq(0) ? 0 : QUANTITY_PLACES),
     language,
   );
+}
+
+const UNIT_NAMES = {
+  fund: {
+    one: { it: 'quota', en: 'unit' },
+    many: { it: 'quote', en: 'units' },
+  },
+  bankShare: {
+    one: { it: 'azione', en: 'share' },
+    many: { it: 'azioni', en: 'shares' },
+  },
+};
 
 /** "1.204,310 quote", "40 azioni", "5.000 € nominali". */
 export function describeQuantity(
@@ -67,13 +76,8 @@ export function describeQuantity(
   quantity: string,
   language: Language,
 ) {
-  const figure = formatQuantity(type, quantity, language);
-  const say = (words: Bilingual) => words[language];
-  if (isBond(type))
-    return say({ it: `${figure}\u00a0€ nominali`, en: `€${figure} nominal` });
-  if (type === 'fund')
-    return say({ it: `${figure} quote`, en: `${figure} units` });
-  return figure === '1'
-    ? say({ it: '1 azione', en: '1 share' })
-    : say({ it: `${figure} azioni`, en: `${figure} shares` });
+  const figure = formatQuantity(quantity, language);
+  return isBond(type)
+    ? { it: `${figure}\u00a0€ nominali`, en: `€${figure} nominal` }[language]
+    : `${figure} ${UNIT_NAMES[type][figure === '1' ? 'one' : 'many'][language]}`;
 }

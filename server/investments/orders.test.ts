@@ -40,7 +40,7 @@ test('a purchase holds its estimate and margin, and its fill changes ledger, qua
     maxCents: 30_750,
   });
   expect((await anna.lastSms()).text).toContain(
-    'comprare Fondo Sorgente (30,000 quote) per non più di 307,50 EUR',
+    'comprare Fondo Sorgente (30 quote) per non più di 307,50 EUR',
   );
   expect(await anna.balances()).toEqual({
     available: 69_250,

@@ -3,6 +3,7 @@ import type { Language } from '../../domain/language';
 import type { Order } from '../../domain/investments/order';
 import { describeQuantity } from '../../domain/investments/quantity';
 import type { Queries } from '../database/database';
+import { pageById } from '../database/pageById';
 import type { MovementWords } from '../ledger/post';
 import type { Units } from './positions';
 
@@ -33,11 +34,7 @@ export async function listOrders(
      order by submitted_at desc, id desc limit $3`,
     [customerId, cursor, limit + 1],
   );
-  const items = orders.slice(0, limit);
-  return {
-    items,
-    nextCursor: orders.length > limit ? items.at(-1)?.id : undefined,
-  };
+  return pageById(orders, limit);
 }
 
 export const unitsOf = (order: OwnedOrder): Units => ({

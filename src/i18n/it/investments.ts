@@ -79,8 +79,8 @@ export const words = {
     },
     step: {
       fund: 'Anche frazioni, fino a tre decimali',
-      govBond: 'In lotti da 1.000 €',
-      bankBond: 'In lotti da 1.000 €',
+      govBond: 'In lotti da 1.000\u00a0€',
+      bankBond: 'In lotti da 1.000\u00a0€',
       bankShare: 'Solo azioni intere',
     },
     sellable: 'Puoi vendere {{quantity}}',
@@ -206,7 +206,8 @@ export const errors = {
   quantityTooLarge: 'La quantità è troppo grande.',
   quantityDecimals: 'Le quote hanno al massimo tre decimali.',
   quantityNotWhole: 'Le azioni si trattano solo intere.',
-  quantityNotInLots: 'Il valore nominale deve essere un multiplo di 1.000 €.',
+  quantityNotInLots:
+    'Il valore nominale deve essere un multiplo di 1.000\u00a0€.',
   insufficientUnits: 'È più di quanto puoi vendere.',
   orderTooSmall: 'L’acquisto minimo è di {{limitCents}}.',
   orderTooLarge: 'Un ordine non può superare {{limitCents}}.',

@@ -107,11 +107,9 @@ const OrderForm = ({
           sellableQuantity={sellableQuantity}
           value={estimate?.quantity}
           onChange={quantity =>
-            form.setValue(
-              'quantity',
-              formatQuantity(type, quantity, language),
-              { shouldValidate: true },
-            )
+            form.setValue('quantity', formatQuantity(quantity, language), {
+              shouldValidate: true,
+            })
           }
         />
       </Card>

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 const SIZE = 108;
@@ -43,10 +43,10 @@ const Doughnut = ({
     (2 * Math.PI * percentBefore(index)) / percentBefore(slices.length);
 
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.ring}>
       <Svg
-        width={SIZE}
-        height={SIZE}
+        width="100%"
+        height="100%"
         viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}
       >
         {slices.map(({ colour }, index) =>
@@ -75,3 +75,5 @@ const Doughnut = ({
 };
 
 export default Doughnut;
+
+const styles = StyleSheet.create({ ring: { width: '35%', aspectRatio: 1 } });
