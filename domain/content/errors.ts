@@ -1,1 +1,4 @@
-export const contentErrors = {};
+export const contentErrors = {
+  imageUnreadable: 422,
+  projectNeedsSector: 422,
+};

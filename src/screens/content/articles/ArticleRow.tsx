@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import type { Article } from '../../../../domain/content/article';
+import { useAppNavigation } from '../../../navigation/routes';
+import { radius } from '../../../theme';
+import ListRow from '../../components/ListRow';
+import Artwork from './Artwork';
+import { useByline } from './useByline';
+
+const ArticleRow = ({ article }: { article: Article }) => {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      leading={<Artwork article={article} style={styles.thumbnail} />}
+      title={article.title}
+      subtitle={useByline(article)}
+      onPress={() => navigation.push('Article', { article })}
+    />
+  );
+};
+
+export default ArticleRow;
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 84, height: 64, borderRadius: radius.control },
+});

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import type { Article } from '../../../../domain/content/article';
+import { makeStyles, space } from '../../../theme';
+import Section from '../../components/Section';
+import ArticleCard from '../articles/ArticleCard';
+
+const FundedProjects = ({
+  stories: [latest, ...earlier],
+}: {
+  stories: Article[];
+}) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  if (!latest) return null;
+
+  return (
+    <Section
+      title={t('content.projects')}
+      action={{
+        label: t('content.all'),
+        spokenLabel: t('content.allProjects'),
+        onPress: () => navigation.navigate('Articles', { kind: 'project' }),
+      }}
+    >
+      <ArticleCard article={latest} />
+      {earlier.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.cards}
+        >
+          {earlier.map(story => (
+            <ArticleCard
+              key={story.id}
+              brief
+              article={story}
+              style={styles.card}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </Section>
+  );
+};
+
+export default FundedProjects;
+
+// The strip runs to the screen's edges, and leaves room for its cards' shadows.
+const useStyles = makeStyles(({ largeText }) => ({
+  strip: { marginHorizontal: -space.lg, marginVertical: -space.sm },
+  cards: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  card: { width: largeText ? 272 : 224 },
+}));

@@ -1,0 +1,47 @@
+import Headset from 'lucide-react-native/icons/headset';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../i18n/useLanguage';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useListContactsQuery } from '../../../store/api/content';
+import IntroCard from '../../components/IntroCard';
+import ListRow from '../../components/ListRow';
+import QueryState from '../../components/QueryState';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import ContactRow from './ContactRow';
+
+const ContactsScreen = ({ navigation }: ScreenProps<'Contacts'>) => {
+  const { t } = useTranslation();
+  const query = useListContactsQuery({ query: { language: useLanguage() } });
+
+  return (
+    <Screen title={t('content.contacts.title')} onRefresh={query.refetch}>
+      <IntroCard
+        icon={Headset}
+        title={t('content.contacts.heading')}
+        message={t('content.contacts.safety')}
+      />
+      <QueryState query={query} isEmpty={({ items }) => items.length === 0}>
+        {({ items }) => (
+          <RowGroup>
+            {items.map((contact, index) => (
+              <ContactRow key={index} contact={contact} />
+            ))}
+          </RowGroup>
+        )}
+      </QueryState>
+      <RowGroup>
+        <ListRow
+          chevron
+          icon={MapPin}
+          title={t('content.branches.invitation')}
+          subtitle={t('content.branches.title')}
+          onPress={() => navigation.navigate('Branches')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+};
+
+export default ContactsScreen;
