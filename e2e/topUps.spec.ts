@@ -95,7 +95,7 @@ test('the form explains what it cannot take, and recalls and names recent number
 
   await phone.tap('347 120 5566');
   await expect(phone.control('Kena Mobile')).toBeChecked();
-  await expect(phone.control('€5')).toBeChecked();
+  await expect(phone.control(/^€5$/)).toBeChecked();
   await expect(phone.control('Continue')).toBeEnabled();
   await phone.tap(t('topUps.giveName'));
   await phone.fill({ Name: 'Nonna' });

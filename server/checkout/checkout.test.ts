@@ -1,7 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { bankForTests } from '../../dev/testing/bankForTests';
+import { newPayee } from '../../dev/testing/newPayee';
 import { pdfText } from '../../dev/testing/pdfText';
 import { topUpRequest } from '../../dev/testing/topUps';
+import { transferRequest } from '../../dev/transferRequest';
+import { addDays, romeDay } from '../../domain/calendar/days';
 import { getReceipt, listOperations } from '../../domain/checkout/api';
 import { createOperation } from '../../domain/payments/api';
 import { inGroupsOfFour } from '../../domain/text';
@@ -82,4 +85,26 @@ test('the list groups authorised payments and pages them, newest first', async (
   expect(await page({ group: 'pending' })).toEqual({ ids: [pending.id] });
   expect(await page({ group: 'scheduled' })).toEqual({ ids: [] });
   expect(await page({})).toEqual({ ids: [pending.id, ...past] });
+});
+
+test('scheduled payments are paged by their day', async () => {
+  const customer = await bank.newCustomer();
+  const payee = await newPayee(bank);
+  for (const days of [40, 20, 60]) {
+    const body = await transferRequest(customer, payee, {
+      kind: 'transfer',
+      amountCents: days,
+      executionDate: addDays(romeDay(bank.clock.now()), days),
+    });
+    await customer.authorise(await customer.call(createOperation, { body }));
+  }
+  const page = cursor =>
+    customer.call(listOperations, {
+      query: { group: 'scheduled', limit: 2, cursor },
+    });
+  const first = await page();
+  const second = await page(first.nextCursor);
+  expect(
+    [...first.items, ...second.items].map(item => item.amountCents),
+  ).toEqual([20, 40, 60]);
 });

@@ -1,5 +1,6 @@
 import { romeDay } from '../../domain/calendar/days';
 import { PAYEE_CHECK_NAMES } from '../../domain/checkout/payeeCheckNames';
+import { providerReferenceFacts } from '../../domain/checkout/providerReference';
 import {
   explainEnding,
   STAGE_NAMES,
@@ -49,7 +50,7 @@ function recordFacts(operation: Operation, language: Language) {
   const { status, authorisedAt, settledAt, returnedAt } = operation;
   return [
     { label: words.reference, value: operation.reference },
-    ...factIf(words.providerReference, operation.providerReference),
+    ...providerReferenceFacts(operation, language),
     ...factIf(words.authorisedAt, authorisedAt && pdfMoment(authorisedAt)),
     status === 'executed' && settledAt
       ? { label: words.executedAt, value: pdfMoment(settledAt) }

@@ -10,6 +10,13 @@ const render = blocks =>
     blocks,
   });
 
+test('a letter that an earlier document drew only under an accent is still text', async () => {
+  await render([{ paragraph: 'Ù Ž ž ý' }]);
+  expect(await pdfText(await render([{ paragraph: 'UZzy' }]))).toContain(
+    'UZzy',
+  );
+});
+
 test('a long table keeps every row, and each numbered page repeats its header', async () => {
   const rows = Array.from({ length: 70 }, (_, index) => [`Row ${index}.`]);
   const text = await pdfText(

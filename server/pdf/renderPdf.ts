@@ -1,9 +1,10 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import type { Block } from './blocks';
+import { montserrat } from './fonts';
 import { drawTitle, framePages, type Letterhead } from './letterhead';
 import { drawBullets, drawFigure, drawHeading, drawParagraph } from './prose';
-import { fontFile, MARGINS, PAGE, type Pdf } from './style';
+import { MARGINS, PAGE, type Pdf } from './style';
 import { drawFacts, drawTable } from './tables';
 
 const BLOCK_GAP = 10;
@@ -29,7 +30,7 @@ export async function renderPdf(content: PdfContent): Promise<Buffer> {
   const pdf = new PDFDocument({
     size: [PAGE.width, PAGE.height],
     margins: MARGINS,
-    font: fontFile('Medium'),
+    font: montserrat('Medium'),
     bufferPages: true,
     pdfVersion: '1.7',
     lang: content.language,

@@ -1,10 +1,6 @@
-import { join } from 'node:path';
-import { FONTS_FOLDER } from '../folders';
+import { montserrat } from './fonts';
 
 export type Pdf = PDFKit.PDFDocument;
-
-export const fontFile = (weight: 'Medium' | 'SemiBold' | 'Bold') =>
-  join(FONTS_FOLDER, `Montserrat-${weight}.ttf`);
 
 export const COLOURS = {
   accent: '#1F6FBF',
@@ -39,7 +35,7 @@ export type TypeStyle = keyof typeof TYPE;
 
 export function setType(pdf: Pdf, style: TypeStyle) {
   const [weight, size, colour] = TYPE[style];
-  return pdf.font(fontFile(weight)).fontSize(size).fillColor(COLOURS[colour]);
+  return pdf.font(montserrat(weight)).fontSize(size).fillColor(COLOURS[colour]);
 }
 
 /** Turns the page unless this much fits on it, and says whether it did. */

@@ -30,7 +30,6 @@ export const words: typeof italian.words = {
   amountTo: '{{amount}} to {{payee}}',
   executionDate: 'Execution date',
   fees: 'Fees',
-  providerReference: 'Operator’s ref.',
   availableBalance: 'Available balance',
   shareReceipt: 'Share receipt',
   shareSummary: 'Share summary',
@@ -95,7 +94,7 @@ export const words: typeof italian.words = {
       'The payee’s bank has not answered yet. The money is available again, but may still be debited if the transfer is accepted.',
   },
   steps: {
-    prepared: 'Details checked',
+    prepared: 'Details entered',
     verified: 'Payee verified',
     warningAccepted: 'Name warning accepted',
     authorised: 'Authorised by you',
@@ -115,6 +114,8 @@ export const words: typeof italian.words = {
   },
   list: {
     title: 'Your payments',
+    today: 'Authorised today',
+    todayUnknown: 'The total is not available just now.',
     scheduled: 'Scheduled',
     pending: 'In progress',
     past: 'Past',

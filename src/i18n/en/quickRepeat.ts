@@ -10,8 +10,7 @@ export const words: typeof italian.words = {
   savedToast: 'Done: you will find it on Home',
   uses_one: 'Once · {{day}}',
   uses_other: '{{count}} times · {{day}}',
-  places:
-    '{{used}} of {{max}} places taken. The ones you use most rise to the top.',
+  places: '{{used}} of {{max}} · the most used rise to the top',
   editNamed: 'Edit {{name}}',
   editTitle: 'Saved payment',
   name: 'Name',
@@ -20,7 +19,7 @@ export const words: typeof italian.words = {
     'It only leaves quick-repeat: payments you have made stay in your movements.',
   replaceTitle: 'Choose what to replace',
   replace: 'Replace',
-  emptyTitle: 'Your usual payments, in one tap',
+  emptyTitle: 'No saved payments yet',
   emptyMessage:
     'After a payment, or from its movement, tap “Save to quick-repeat”. You will find it here and on Home, already filled in.',
   emptyHint:

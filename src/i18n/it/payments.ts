@@ -28,7 +28,6 @@ export const words = {
   amountTo: '{{amount}} a {{payee}}',
   executionDate: 'Data di esecuzione',
   fees: 'Commissioni',
-  providerReference: 'Rif. operatore',
   availableBalance: 'Saldo disponibile',
   shareReceipt: 'Condividi ricevuta',
   shareSummary: 'Condividi riepilogo',
@@ -93,7 +92,7 @@ export const words = {
       'La banca del beneficiario non ha ancora risposto. Il denaro è di nuovo disponibile, ma può ancora essere addebitato se il bonifico viene accettato.',
   },
   steps: {
-    prepared: 'Dati controllati',
+    prepared: 'Dati inseriti',
     verified: 'Beneficiario verificato',
     warningAccepted: 'Avviso sul nome accettato',
     authorised: 'Autorizzato da te',
@@ -114,6 +113,8 @@ export const words = {
   },
   list: {
     title: 'I tuoi pagamenti',
+    today: 'Autorizzati oggi',
+    todayUnknown: 'Il totale non è disponibile al momento.',
     scheduled: 'Programmati',
     pending: 'In lavorazione',
     past: 'Conclusi',

@@ -8,8 +8,7 @@ export const words = {
   savedToast: 'Fatto: lo ritrovi nella Home',
   uses_one: '1 volta · {{day}}',
   uses_other: '{{count}} volte · {{day}}',
-  places:
-    '{{used}} su {{max}} posti occupati. Le operazioni più usate salgono in cima.',
+  places: '{{used}} su {{max}} · le più usate salgono in cima',
   editNamed: 'Modifica {{name}}',
   editTitle: 'Operazione salvata',
   name: 'Nome',
@@ -18,7 +17,7 @@ export const words = {
     'Sparisce solo da Ripeti al volo: i pagamenti già fatti restano nei movimenti.',
   replaceTitle: 'Scegli cosa sostituire',
   replace: 'Sostituisci',
-  emptyTitle: 'I pagamenti di sempre, in un tocco',
+  emptyTitle: 'Nessuna operazione salvata',
   emptyMessage:
     'Dopo un pagamento, o dal dettaglio del suo movimento, tocca «Salva in Ripeti al volo». Lo ritroverai qui e nella Home, già compilato.',
   emptyHint:

@@ -41,9 +41,9 @@ const useStyles = makeStyles(({ largeText }) => ({
         flex: 1,
         minHeight: 102,
         alignItems: 'center',
-        justifyContent: 'center',
         paddingHorizontal: space.xs,
-        paddingVertical: space.md,
+        paddingTop: 18,
+        paddingBottom: 10,
       },
   label: { flexShrink: 1 },
 }));

@@ -6,7 +6,10 @@ import { api, call, pages } from './api';
 
 const readingApi = api.injectEndpoints({
   endpoints: build => ({
-    getOperation: build.query(call(payments.getOperation)),
+    getOperation: build.query({
+      ...call(payments.getOperation),
+      providesTags: ['Money'],
+    }),
     getLimits: build.query({
       ...call(payments.getLimits),
       providesTags: ['Money'],

@@ -4,10 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Operation } from '../../../../domain/payments/operation';
 import { useErrorText } from '../../../helper/useErrorText';
 import { useFormat } from '../../../helper/useFormat';
-import {
-  useCancelOperationMutation,
-  useGetOperationQuery,
-} from '../../../store/api/payments';
+import { useCancelOperationMutation } from '../../../store/api/payments';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import { showToast } from '../../components/toast';
@@ -16,19 +13,13 @@ const CancelPaymentButton = ({ operation }: { operation: Operation }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
-  const input = { params: { id: operation.id } };
-  const { refetch } = useGetOperationQuery(input, {
-    refetchOnMountOrArgChange: false,
-  });
   const [cancel, { isLoading }] = useCancelOperationMutation();
   const [asking, setAsking] = useState(false);
 
   async function confirm() {
-    const { error } = await cancel(input);
+    const { error } = await cancel({ params: { id: operation.id } });
     setAsking(false);
-    if (!error) return;
-    showToast(errorText(error), 'error');
-    void refetch();
+    if (error) showToast(errorText(error), 'error');
   }
 
   return (

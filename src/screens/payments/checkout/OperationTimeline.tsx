@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { romeDay } from '../../../../domain/calendar/days';
 import { STAGE_NAMES } from '../../../../domain/checkout/stage';
 import type { Operation } from '../../../../domain/payments/operation';
+import type { TransferDetails } from '../../../../domain/transfers/transfer';
 import { useFormat } from '../../../helper/useFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
 import Timeline, { type TimelineStep } from '../../components/Timeline';
@@ -49,13 +50,14 @@ const OperationTimeline = ({ operation }: { operation: Operation }) => {
     }
   }
 
+  const { verifiedAt } = operation.details as Partial<TransferDetails>;
   const check = vopResult === 'match' ? 'verified' : 'warningAccepted';
   return (
     <Timeline
       steps={[
         ...happened(
           t(`payments.steps.${vopResult ? check : 'prepared'}`),
-          createdAt,
+          verifiedAt ?? createdAt,
         ),
         ...happened(t('payments.steps.authorised'), authorisedAt),
         ...ending(),

@@ -7,6 +7,7 @@ import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import FactRow from '../../components/FactRow';
 import Notice from '../../components/Notice';
+import KindFacts from './KindFacts';
 import OperationTimeline from './OperationTimeline';
 import ReferenceFacts from './ReferenceFacts';
 import { STAGE_TONES, stageNow } from './stageNow';
@@ -33,9 +34,11 @@ interface Props {
   operation: Operation;
   /** An answer is still expected at any moment. */
   sending: boolean;
+  /** For a customer who has not just read them on Review. */
+  withFacts: boolean;
 }
 
-const OutcomeCard = ({ operation, sending }: Props) => {
+const OutcomeCard = ({ operation, sending, withFacts }: Props) => {
   const { t } = useTranslation();
   const format = useFormat();
   const language = useLanguage();
@@ -62,6 +65,7 @@ const OutcomeCard = ({ operation, sending }: Props) => {
       )}
       <OperationTimeline operation={operation} />
       <Divider />
+      {withFacts && <KindFacts operation={operation} />}
       <ReferenceFacts operation={operation} />
       {account && (
         <FactRow

@@ -98,7 +98,11 @@ const OutcomeScreen = ({ route, navigation }: ScreenProps<'Outcome'>) => {
         </>
       }
     >
-      <OutcomeCard operation={operation} sending={shown === 'sending'} />
+      <OutcomeCard
+        operation={operation}
+        sending={shown === 'sending'}
+        withFacts={!afterReview}
+      />
       {!unpaid && shown !== 'sending' && (
         <>
           <ShareReceiptButton operation={operation} />

@@ -11,6 +11,7 @@ import GroupedRow from '../../components/GroupedRow';
 import ListScreen from '../../components/ListScreen';
 import SkeletonRows from '../../components/SkeletonRows';
 import Text from '../../components/Text';
+import DailyCapCard from './DailyCapCard';
 import OperationRow from './OperationRow';
 
 function useGroup(group: OperationGroup) {
@@ -34,6 +35,7 @@ const PaymentsScreen = ({ navigation }: ScreenProps<'Payments'>) => {
   const drawn = unfinished
     ? groups.slice(0, queries.indexOf(unfinished) + 1)
     : groups;
+  const rows = drawn.flatMap(group => group.rows);
   const refresh = () => Promise.all(queries.map(query => query.refetch()));
 
   const rest = unfinished?.error ? (
@@ -56,17 +58,17 @@ const PaymentsScreen = ({ navigation }: ScreenProps<'Payments'>) => {
   return (
     <ListScreen
       title={t('payments.list.title')}
-      overlap={0}
-      data={drawn.flatMap(({ rows }) => rows)}
+      header={rows.length > 0 && <DailyCapCard />}
+      data={rows}
       keyExtractor={({ group, operation }) => `${group}/${operation.id}`}
-      renderItem={({ group, operation, first, last }) => (
+      renderItem={({ group, operation, first, last }, index) => (
         <>
           {first && (
             <Text
               role="heading"
               aria-level={2}
               variant="heading"
-              style={styles.heading}
+              style={[styles.heading, index > 0 && styles.laterHeading]}
             >
               {t(`payments.list.${group}`)}
             </Text>
@@ -76,8 +78,8 @@ const PaymentsScreen = ({ navigation }: ScreenProps<'Payments'>) => {
           </GroupedRow>
         </>
       )}
-      empty={!unfinished && empty}
-      afterRows={rest}
+      empty={unfinished ? rest : empty}
+      afterRows={rows.length > 0 && rest}
       onRefresh={refresh}
       onEndReached={() => unfinished?.hasNextPage && unfinished.fetchNextPage()}
       loadingMore={unfinished?.isFetchingNextPage}
@@ -88,5 +90,6 @@ const PaymentsScreen = ({ navigation }: ScreenProps<'Payments'>) => {
 export default PaymentsScreen;
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: space.lg, paddingBottom: space.md },
+  heading: { paddingTop: space.xs, paddingBottom: space.md },
+  laterHeading: { paddingTop: space.lg },
 });

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { providerReferenceFacts } from '../../../../domain/checkout/providerReference';
 import type { Operation } from '../../../../domain/payments/operation';
 import { useFormat } from '../../../helper/useFormat';
+import { useLanguage } from '../../../i18n/useLanguage';
 import FactRow from '../../components/FactRow';
 
 interface Props {
@@ -10,8 +12,9 @@ interface Props {
 
 const ReferenceFacts = ({ operation, onCopy }: Props) => {
   const { t } = useTranslation();
+  const language = useLanguage();
   const format = useFormat();
-  const { reference, providerReference, feeCents, status } = operation;
+  const { reference, feeCents, status } = operation;
   return (
     <>
       <FactRow
@@ -19,12 +22,9 @@ const ReferenceFacts = ({ operation, onCopy }: Props) => {
         value={reference}
         onCopy={onCopy}
       />
-      {!!providerReference && (
-        <FactRow
-          label={t('payments.providerReference')}
-          value={providerReference}
-        />
-      )}
+      {providerReferenceFacts(operation, language).map(fact => (
+        <FactRow key={fact.label} {...fact} />
+      ))}
       {feeCents > 0 && status === 'executed' && (
         <FactRow label={t('payments.fees')} value={format.money(feeCents)} />
       )}

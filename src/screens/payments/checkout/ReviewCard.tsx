@@ -18,6 +18,7 @@ import Balance from '../../components/Balance';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import FactRow from '../../components/FactRow';
+import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import KindFacts from './KindFacts';
 import { usePayingAccount } from './usePayingAccount';
@@ -49,6 +50,17 @@ const ReviewCard = ({ operation }: { operation: Operation }) => {
           />
         )}
       </View>
+      {!!operation.similarPaymentAt && (
+        <Notice
+          tone="warning"
+          title={t('payments.review.duplicateTitle')}
+          message={t('payments.review.duplicate', {
+            amount: format.money(operation.amountCents),
+            payee: operation.payee,
+            moment: format.moment(operation.similarPaymentAt),
+          })}
+        />
+      )}
       <Divider />
       <KindFacts operation={operation} />
       {executionDate > romeDay(new Date(operation.createdAt)) && (

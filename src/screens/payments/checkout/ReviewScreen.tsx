@@ -16,7 +16,6 @@ import { useAppDispatch } from '../../../store/hooks';
 import AuthorisationButtons from '../../auth/authorisation/AuthorisationButtons';
 import AuthorisationCard from '../../auth/authorisation/AuthorisationCard';
 import { useAuthorisation } from '../../auth/authorisation/useAuthorisation';
-import Notice from '../../components/Notice';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import ReviewCard from './ReviewCard';
@@ -53,7 +52,7 @@ const ReviewScreen = ({ route, navigation }: ScreenProps<'Review'>) => {
     onUnknown: () => setInDoubt(true),
     onRefused({ code }) {
       if (code === 'operationExpired') draft.forgetKey();
-      if (navigation.isFocused()) void query.refetch();
+      if (code === 'operationNotOpen') setInDoubt(true);
     },
   });
 
@@ -92,17 +91,6 @@ const ReviewScreen = ({ route, navigation }: ScreenProps<'Review'>) => {
       <QueryState query={query}>
         {data => <ReviewCard operation={data} />}
       </QueryState>
-      {!!operation?.similarPaymentAt && (
-        <Notice
-          tone="warning"
-          title={t('payments.review.duplicateTitle')}
-          message={t('payments.review.duplicate', {
-            amount: format.money(operation.amountCents),
-            payee: operation.payee,
-            moment: format.moment(operation.similarPaymentAt),
-          })}
-        />
-      )}
       <AuthorisationCard authorisation={authorisation} purpose="payment" />
     </Screen>
   );
