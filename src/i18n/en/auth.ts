@@ -73,6 +73,7 @@ export const words: typeof italian.words = {
     title: 'Still there?',
     message_one: 'To keep you safe, we’ll sign you out in 1 second.',
     message_other: 'To keep you safe, we’ll sign you out in {{count}} seconds.',
+    spoken: 'You’re about to be signed out. Use any control to stay.',
     stay: 'Stay signed in',
   },
   recovery: {

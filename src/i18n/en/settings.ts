@@ -39,7 +39,6 @@ export const words: typeof italian.words = {
   },
   profile: {
     title: 'Your profile',
-    intro: 'These are the details the bank holds for you.',
     taxCode: 'Tax code',
     phone: 'Mobile',
     email: 'Email',

@@ -72,6 +72,8 @@ export const words = {
     message_one: 'Per la tua sicurezza chiuderemo la sessione tra 1 secondo.',
     message_other:
       'Per la tua sicurezza chiuderemo la sessione tra {{count}} secondi.',
+    spoken:
+      'La sessione sta per chiudersi. Attiva un comando qualsiasi per restare.',
     stay: 'Resta nell’app',
   },
   recovery: {

@@ -40,7 +40,6 @@ export const words = {
   },
   profile: {
     title: 'Il tuo profilo',
-    intro: 'Questi sono i dati che la banca ha di te.',
     taxCode: 'Codice fiscale',
     phone: 'Cellulare',
     email: 'Email',

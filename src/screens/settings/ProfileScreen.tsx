@@ -1,14 +1,16 @@
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { formatMobileNumber } from '../../../domain/identifiers/mobileNumber';
 import { useCopy } from '../../helper/useCopy';
 import { useCustomer } from '../../hooks/useCustomer';
 import type { ScreenProps } from '../../navigation/routes';
+import { space } from '../../theme';
+import Avatar from '../components/Avatar';
 import Card from '../components/Card';
 import FactRow from '../components/FactRow';
-import IntroCard from '../components/IntroCard';
 import Notice from '../components/Notice';
 import Screen from '../components/Screen';
+import Text from '../components/Text';
 
 const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
   const { t } = useTranslation();
@@ -16,12 +18,17 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
   const { fullName, customerCode, taxCode, phone, email } = useCustomer();
 
   return (
-    <Screen title={t('settings.profile.title')}>
-      <IntroCard
-        icon={UserRound}
-        title={fullName}
-        message={t('settings.profile.intro')}
-      />
+    <Screen
+      title={t('settings.profile.title')}
+      hero={
+        <View style={styles.identity}>
+          <Avatar name={fullName} size={84} />
+          <Text variant="figure" tone="onBand" align="center">
+            {fullName}
+          </Text>
+        </View>
+      }
+    >
       <Card>
         <FactRow
           label={t('auth.signIn.customerCode')}
@@ -47,5 +54,9 @@ const ProfileScreen = ({ navigation }: ScreenProps<'Profile'>) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+});
 
 export default ProfileScreen;
