@@ -1,5 +1,8 @@
 import { isCloseName } from './names/closeName';
-import { namesSeveralHolders } from './names/jointHolders';
+import {
+  namesHolderAndAnother,
+  namesSeveralHolders,
+} from './names/jointHolders';
 import { isSameName } from './names/sameName';
 import { editDistance } from './names/spelling';
 import { readWords, type Word } from './names/words';
@@ -37,7 +40,10 @@ export function matchPayee(
   const distanceTo = (holder: Word[]) =>
     editDistance(inAnyOrder(words), inAnyOrder(holder));
   const [closest] = holders
-    .filter(holder => isCloseName(words, holder))
+    .filter(
+      holder =>
+        isCloseName(words, holder) || namesHolderAndAnother(words, holder),
+    )
     .sort((one, other) => distanceTo(one) - distanceTo(other));
   return closest
     ? {

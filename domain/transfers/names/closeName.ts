@@ -6,6 +6,7 @@ import { holdsTitlesAside } from './titles';
 import {
   isSameWord,
   joinWords,
+  MOST_WORDS,
   spaceAlike,
   wordForWord,
   type Word,
@@ -18,15 +19,19 @@ const hasOneMisspeltWord = (typed: Word[], holder: Word[]) =>
 
 /** Near enough that showing the holder's name tells the payer nothing new about who it is. */
 export const isCloseName = (typedName: Word[], holderName: Word[]) =>
+  typedName.length <= MOST_WORDS &&
   holdsTitlesAside(typedName, holderName, (typed, holder) => {
-    const isClose =
-      isOrganisation(holder) || isOrganisation(typed)
-        ? isCloseOrganisation
-        : isClosePerson;
-    return (
-      isSameWord(joinWords(typed), joinWords(holder)) ||
-      hasOneMisspeltWord(typed, holder) ||
-      isClose(...spaceAlike(typed, holder)) ||
-      isClose(...spaceAlike(typed, holder, isSpeltAlike))
-    );
+    if (isSameWord(joinWords(typed), joinWords(holder))) return true;
+    const tests = isOrganisation(holder)
+      ? [isCloseOrganisation]
+      : [
+          isClosePerson,
+          ...(isOrganisation(typed) ? [isCloseOrganisation] : []),
+        ];
+    return [isSameWord, isSpeltAlike].some(alike => {
+      const names = spaceAlike(typed, holder, alike);
+      return (
+        hasOneMisspeltWord(...names) || tests.some(isClose => isClose(...names))
+      );
+    });
   });

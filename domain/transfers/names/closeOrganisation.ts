@@ -10,6 +10,8 @@ const LINKING_WORDS = wordSet(`
   der die das fur von zum zur de du des les el los las het van
 `);
 
+const SAINT = /^(?:san|sant[aio]?|saint|sankt)$/;
+
 const NUMBERS =
   'zero uno due tre quattro cinque sei sette otto nove dieci'.split(' ');
 
@@ -23,7 +25,8 @@ const tellingWords = (words: Word[]) =>
 
 /** "Az." for "Azienda", "F.lli" for "Fratelli" or "U." for "Ugo", but no initial for a surname. */
 function abbreviates(short: Word, long: Word) {
-  const isPredictable = isTradeWord(long) || GIVEN_NAMES.has(long.text);
+  const isPredictable =
+    isTradeWord(long) || GIVEN_NAMES.has(long.text) || SAINT.test(long.text);
   const isLongEnough = short.text.length >= 3;
   if (!short.dotted && !isTradeWord(short)) {
     return (
@@ -93,7 +96,9 @@ function withoutOwner(words: Word[]) {
   const owner = words.slice(cut + 1);
   const namesOwner =
     owner.length > 1 && owner.some(word => GIVEN_NAMES.has(word.text));
-  return namesOwner && tellingWords(firm).length > 1 ? firm : words;
+  const telling = tellingWords(firm);
+  const hasOwnName = telling.length > 1 && !telling.every(isTradeWord);
+  return namesOwner && hasOwnName ? firm : words;
 }
 
 /** Needs every word that tells the holder from others in its trade. The legal form may differ. */

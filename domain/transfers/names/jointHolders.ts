@@ -1,7 +1,7 @@
+import { isCloseName } from './closeName';
+import { isOrganisation } from './organisations';
 import { isSameName } from './sameName';
-import { CONJUNCTIONS, type Word } from './words';
-
-const MOST_WORDS = 16;
+import { CONJUNCTIONS, MOST_WORDS, type Word } from './words';
 
 function splits(words: Word[]) {
   return words.slice(1).map((next, index) => {
@@ -13,6 +13,17 @@ function splits(words: Word[]) {
     };
   });
 }
+
+/** The holder is one of two people typed, though the pair is not the account's. */
+export const namesHolderAndAnother = (typed: Word[], holder: Word[]) =>
+  !isOrganisation(holder) &&
+  splits(typed)
+    .filter(split => split.linked)
+    .slice(0, 1)
+    .some(
+      ({ left, right }) =>
+        isCloseName(left, holder) || isCloseName(right, holder),
+    );
 
 /** "Gino Carraro e Elsa Schiavon", or "Tullio e Mirella Benassi": each a different holder. */
 export function namesSeveralHolders(typed: Word[], holders: Word[][]): boolean {

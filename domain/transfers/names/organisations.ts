@@ -1,5 +1,5 @@
 import { GIVEN_NAMES } from './givenNames';
-import { isInitial, joinWords, runsFrom, wordSet, type Word } from './words';
+import { joinWords, runsFrom, wordSet, type Word } from './words';
 
 // Written without spaces or full stops, which is how they are looked up.
 const LEGAL_FORMS = wordSet(`
@@ -8,6 +8,7 @@ const LEGAL_FORMS = wordSet(`
   aresponsabilitalimitata perazioni innomecollettivo inaccomanditasemplice societasemplice
   entedelterzosettore associazionedipromozionesociale organizzazionedivolontariato
   associazionesportivadilettantistica societasportivadilettantistica &c &co &cie
+  consortile asociounico consociounico inliquidazione ag&cokg ughaftungsbeschrankt aresplim
   organizzazionenonlucrativadiutilitasociale gmbh ggmbh mbh ag kg ohg gbr ug ev eg
   aktiengesellschaft gesellschaftmitbeschrankterhaftung kommanditgesellschaft eingetragenerverein
   genossenschaft eingetragenegenossenschaft sa sarl sasu eurl sci scop scic asbl sprl sagl
@@ -17,6 +18,11 @@ const LEGAL_FORMS = wordSet(`
   ab aktiebolag as asa oy oyj osakeyhtio spzoo spolkazograniczonaodpowiedzialnoscia sro kft zrt
   doo ood eood uab sia ou
 `);
+
+// Those that begin no surname.
+const ARTICLES = wordSet('il gli les the');
+
+const AFTER_A_FORM = wordSet('di onlus ets societa soc');
 
 const ALSO_SURNAMES = wordSet('sa spa sas sia ou ong coop as asa oy doo');
 
@@ -28,11 +34,11 @@ const TRADE_WORDS = wordSet(`
   cantine carrozzeria cartoleria caseificio centro ceramiche cinema circolo clinica club comitato
   commerciale commercialisti compagnia comprensivo comune comunita condominio consorzio
   consulenza consulting costruzioni culturale dentistico dilettantistica distribuzione ditta edile
-  edilizia editrice edizioni elettrica elettrici energia ente falegnameria farmacia fattoria
+  edilizia editrice edizioni elettrica elettrici energia ente estetico falegnameria farmacia fattoria
   federazione ferramenta figli flli fondazione forniture frantoio fratelli funebre funebri
   gelateria gioielleria group gruppo holding hotel idraulica immobiliare impianti impresa
-  industria industriale industrie ingegneria international internazionale istituto italia italiana
-  laboratorio lavanderia legale libreria logistica macelleria meccanica meccaniche medico molino
+  industria industriale industrie ingegneria intl international internazionale istituto italia italiana
+  laboratorio lavanderia legale libreria logistica macelleria meccanica meccaniche molino
   musicale nazionale notarile odontoiatrico officina officine oleificio onoranze osteria ottica
   palestra panificio parrocchia pasticceria pastificio pizzeria polisportiva pulizie ristorante
   ristorazione salumificio sartoria scuola service servizi sistemi soluzioni sportiva sportivo
@@ -54,8 +60,12 @@ export function withoutLegalForm(words: Word[]) {
   for (let start = 0; start < words.length;) {
     const form = runsFrom(words, start).find(run => {
       const { text } = joinWords(run);
-      // Before the name, "S. A." is a person's initials.
-      return LEGAL_FORMS.has(text) && (start > 0 || text.length > 2);
+      // Two letters anywhere but at the end, or before the partners' names, are initials.
+      const next = words[start + run.length]?.text;
+      return (
+        LEGAL_FORMS.has(text) &&
+        (text.length > 2 || !next || AFTER_A_FORM.has(next))
+      );
     });
     if (!form) kept.push(...words.slice(start, start + 1));
     start += form?.length ?? 1;
@@ -63,24 +73,21 @@ export function withoutLegalForm(words: Word[]) {
   return kept;
 }
 
-/** "João Sá" and "Anna Medico" are people, whatever their surnames spell. */
+/** "João Sá" and "Anna Bottega" are people, whatever their surnames spell. */
 function readsAsPerson(words: Word[]) {
   const surname = words.at(-1);
+  if (!surname || !(ALSO_SURNAMES.has(surname.text) || isTradeWord(surname)))
+    return false;
+  const comesBeforeSurname = (word: Word) =>
+    GIVEN_NAMES.has(word.text) || /^d[aei]l?$/.test(word.text);
   return (
-    surname !== undefined &&
-    (ALSO_SURNAMES.has(surname.text) || isTradeWord(surname)) &&
-    words
-      .slice(0, -1)
-      .every(
-        word =>
-          GIVEN_NAMES.has(word.text) ||
-          isInitial(word) ||
-          /^d[aei]l?$/.test(word.text),
-      )
+    (surname.accented && !isTradeWord(surname)) ||
+    words.slice(0, -1).every(comesBeforeSurname)
   );
 }
 
 export const isOrganisation = (words: Word[]) =>
-  (words.some(word => isTradeWord(word) || /\d/.test(word.text)) ||
+  (ARTICLES.has(words[0]?.text ?? '') ||
+    words.some(word => isTradeWord(word) || /\d/.test(word.text)) ||
     withoutLegalForm(words).length < words.length) &&
   !readsAsPerson(words);

@@ -34,11 +34,12 @@ const SOUNDS: [RegExp, string][] = [
   [/ph/g, 'f'],
   [/sch|sz/g, 's'],
   [/dt/g, 't'],
+  [/e?au(?:lt|d|t|x)?$/, 'o'],
   [/x/g, 'ks'],
   [/cz|[cq]/g, 'k'],
   [/t?z/g, 's'],
   [/[jy]/g, 'i'],
-  [/w|ff$/g, 'v'],
+  [/[vw]/g, 'f'],
   [/h/g, ''],
   [/gli/g, 'li'],
   [/ei/g, 'ai'],
@@ -73,7 +74,9 @@ const LONG_WORD = 7;
 
 function isMisspelling(one: string, other: string) {
   const lengths = [one.length, other.length];
-  if (/\d/.test(one + other) || Math.min(...lengths) < 2) return false;
+  // A different number makes a different name.
+  if ((/\d/.test(one) && /\d/.test(other)) || Math.min(...lengths) < 2)
+    return false;
   if (Math.abs(one.length - other.length) > 3) return false;
   if (soundOf(one) === soundOf(other)) return true;
 
@@ -81,7 +84,7 @@ function isMisspelling(one: string, other: string) {
   if (distance === 1) return isOneSlip(one, other);
   return (
     distance === 2 &&
-    Math.min(...lengths) >= LONG_WORD &&
+    Math.max(...lengths) >= LONG_WORD &&
     editDistance(soundOf(one), soundOf(other)) === 1
   );
 }
@@ -90,4 +93,5 @@ function isMisspelling(one: string, other: string) {
 export const isSpeltAlike = (one: Word, other: Word) =>
   isSameWord(one, other) ||
   isMisspelling(one.text, other.text) ||
-  isMisspelling(one.spelledOut, other.spelledOut);
+  ((one.accented || other.accented) &&
+    isMisspelling(one.spelledOut, other.spelledOut));

@@ -1,8 +1,9 @@
+import { isOrganisation } from './organisations';
 import { wordSet, type Word } from './words';
 
 const ABBREVIATIONS = wordSet(`
-  sig sigra signa sigri sigg dott dottssa dr dra drssa prof profssa avv avvssa ing arch geom
-  rag cav comm egr gentmo gentma spett spettle mr mrs ms mme mlle sra srta dhr mevr dipl phd
+  sig sigra signa sigri sigg dott dottssa dr dra drssa dssa prof profssa avv avvssa ing arch geom
+  rag cav comm egr gentmo gentma mr mrs ms mme mlle sra srta dhr mevr dipl phd
 `);
 
 // Without their full stop, or after the name, these may be part of it.
@@ -14,10 +15,12 @@ const LEADING_ABBREVIATIONS = wordSet(`
 const IN_FULL = wordSet(`
   signor signore signora signorina signori dottor dottore dottoressa professor professore
   professoressa avvocato avvocata ingegner ingegnere architetto architetta geometra ragionier
-  ragioniere ragioniera notaio onorevole monsignor don suor spettabile egregio herr herrn frau
+  ragioniere ragioniera notaio onorevole monsignor don suor egregio herr herrn frau
   doktor monsieur madame mademoiselle maitre docteur mister miss doctor senor senora dona
   senhor senhora mevrouw meneer
 `);
+
+const FIRM_GREETINGS = wordSet('spett spettle spettabile');
 
 const isAbbreviatedTitle = (word: Word) =>
   ABBREVIATIONS.has(word.text) && !word.tied;
@@ -27,26 +30,39 @@ export const isTitle = (word: Word) =>
   (IN_FULL.has(word.text) && !word.tied) ||
   (LEADING_ABBREVIATIONS.has(word.text) && word.dotted);
 
+const MOST_TITLES = 4;
+
 /** The name as written, then with ever more titles dropped, while two words remain. */
-function readings(words: Word[], mayLead: (word: Word) => boolean): Word[][] {
-  const [first, ...rest] = words;
+function readings(words: Word[], mayLead: (word: Word) => boolean) {
+  const found = [words];
+  let rest = words;
+  while (
+    found.length <= MOST_TITLES &&
+    rest.length > 2 &&
+    rest[0] &&
+    mayLead(rest[0])
+  ) {
+    rest = rest.slice(1);
+    found.push(rest);
+  }
   // Offices write "Rossi dott. Mario".
-  const bare = words.filter(word => !(word.dotted && isAbbreviatedTitle(word)));
-  return [
-    words,
-    ...(bare.length >= 2 && bare.length < words.length ? [bare] : []),
-    ...(first && mayLead(first) && rest.length >= 2
-      ? readings(rest, mayLead)
-      : []),
-  ];
+  const bare = rest.filter(word => !(word.dotted && isAbbreviatedTitle(word)));
+  return bare.length >= 2 && bare.length < rest.length
+    ? [...found, bare]
+    : found;
 }
 
 /** Whether a test holds for two names, with or without their titles. */
-export const holdsTitlesAside = (
+export function holdsTitlesAside(
   typed: Word[],
   holder: Word[],
   test: (typed: Word[], holder: Word[]) => boolean,
-) =>
-  readings(typed, isTitle).some(typedWords =>
-    test(typedWords, readings(holder, isAbbreviatedTitle).at(-1) ?? holder),
+) {
+  const addressed = typed.slice(
+    FIRM_GREETINGS.has(typed[0]?.text ?? '') ? 1 : 0,
   );
+  // A title is part of a firm's name: "Studio Ing. Moro" is not "Studio Avv. Moro".
+  if (isOrganisation(holder)) return test(addressed, holder);
+  const bareHolder = readings(holder, isAbbreviatedTitle).at(-1) ?? holder;
+  return readings(addressed, isTitle).some(words => test(words, bareHolder));
+}

@@ -6,11 +6,15 @@ export interface Word {
   text: string;
   /** With its special letters spelled out: "mueller". */
   spelledOut: string;
+  accented: boolean;
   /** Written with a full stop, as an initial or an abbreviation is. */
   dotted: boolean;
   /** Tied to the next word by an apostrophe or a hyphen. */
   tied: boolean;
 }
+
+/** More than a real name has. It bounds the work that a typed name can cause. */
+export const MOST_WORDS = 24;
 
 export const AMPERSAND = '&';
 
@@ -29,14 +33,14 @@ const SPELLED_OUT: Record<string, string> = {
 
 // "Dott.ssa", "Sig.ra", "Ass.ne" and "F.lli" are each one abbreviated word.
 const CONTRACTION =
-  /(\p{L}{3,}|\bf(?=\.lli))\.(ssa|lli|r[ai]|n[aei]|m[ao]|le|va)(?![\p{L}.])/gu;
+  /(\p{L}{3,}|\p{L}(?=\. ?(?:lli|ssa)))\.(?: (?=lli|ssa))?(ssa|lli|r[ai]|n[aei]|m[ao]|le|va)(?![\p{L}.])/gu;
 const POSSESSIVE = /'s(?![\p{L}.])/gu;
 const WORD = /([\p{L}\p{M}\p{N}]+|&)([.'‐-]?)/gu;
 
 export function readWords(name: string): Word[] {
   const cleaned = tidyText(name.replace(/[‘’ʼ`´]/g, "'").normalize('NFKC'))
     .toLowerCase()
-    .replaceAll('+', AMPERSAND)
+    .replace(/\+|\be\/o\b/g, AMPERSAND)
     .replace(CONTRACTION, '$1$2.')
     .replace(POSSESSIVE, 's');
 
@@ -46,6 +50,7 @@ export function readWords(name: string): Word[] {
       spelledOut: inPlainLetters(
         letters.replace(/[äöüøåđ]/g, letter => SPELLED_OUT[letter] ?? letter),
       ),
+      accented: /[^a-z\d&]/.test(letters),
       dotted: mark === '.',
       tied: Boolean(mark) && mark !== '.',
     }))
@@ -60,6 +65,7 @@ export const isInitial = (word: Word) => word.text.length === 1;
 export const joinWords = (words: Word[]): Word => ({
   text: words.map(word => word.text).join(''),
   spelledOut: words.map(word => word.spelledOut).join(''),
+  accented: words.some(word => word.accented),
   dotted: false,
   tied: false,
 });

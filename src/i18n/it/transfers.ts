@@ -35,7 +35,7 @@ export const words = {
     match: {
       title: 'Il nome corrisponde',
       message:
-        'La banca del beneficiario conferma che questo IBAN è intestato a questo nome.',
+        'La banca del beneficiario conferma che l’IBAN è intestato a questo nome.',
     },
     closeMatch: {
       title: 'Il nome è quasi uguale',
@@ -70,7 +70,7 @@ export const words = {
       'Un bonifico istantaneo non si può annullare: un limite più basso ti protegge. Ridurlo ha effetto subito, alzarlo richiede la tua autorizzazione.',
     perPayment: 'Per bonifico',
     perDay: 'Al giorno',
-    none: 'Nessun limite personale',
+    none: 'Nessuno',
     upTo: 'Fino a {{amount}}',
     save: 'Salva i limiti',
     saved: 'Limiti aggiornati',

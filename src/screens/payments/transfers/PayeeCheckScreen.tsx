@@ -1,7 +1,9 @@
 import ZapOff from 'lucide-react-native/icons/zap-off';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useErrorText } from '../../../helper/useErrorText';
 import type { ScreenProps } from '../../../navigation/routes';
+import { space } from '../../../theme';
 import Button from '../../components/Button';
 import Checkbox from '../../components/Checkbox';
 import Notice from '../../components/Notice';
@@ -22,8 +24,9 @@ const PayeeCheckScreen = ({ route, navigation }: ScreenProps<'PayeeCheck'>) => {
     result === 'match' ? 'common.continue' : 'transfers.check.goOn',
   );
 
-  const footer = (
-    <>
+  // These scroll with the page, so that on a small phone they cannot hide the warning.
+  const buttons = (
+    <View style={styles.buttons}>
       {failure && <Notice tone="error" message={errorText(failure)} />}
       <Button
         variant="outlined"
@@ -37,11 +40,11 @@ const PayeeCheckScreen = ({ route, navigation }: ScreenProps<'PayeeCheck'>) => {
         disabled={result !== 'match' && !acknowledged}
         needsNetwork
       />
-    </>
+    </View>
   );
 
   return (
-    <Screen title={t('transfers.check.title')} footer={footer}>
+    <Screen title={t('transfers.check.title')}>
       <PayeeResultCard check={check} payee={request.payload}>
         {result === 'closeMatch' && (
           <Button
@@ -76,8 +79,13 @@ const PayeeCheckScreen = ({ route, navigation }: ScreenProps<'PayeeCheck'>) => {
           onChange={step.acknowledge}
         />
       )}
+      {buttons}
     </Screen>
   );
 };
 
 export default PayeeCheckScreen;
+
+const styles = StyleSheet.create({
+  buttons: { gap: space.sm, marginTop: 'auto' },
+});

@@ -1,14 +1,17 @@
 import Users from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { parseIban } from '../../../../domain/identifiers/iban';
 import { compactCode, inGroupsOfFour } from '../../../../domain/text';
+import { useTheme } from '../../../theme';
 import FormField from '../../components/FormField';
 import IconButton from '../../components/IconButton';
 import PayeeSheet, { type Payee } from './PayeeSheet';
 import type { TransferForm } from './useTransferForm';
 
 const COUNTRY_AND_CHECK_DIGITS = 4;
+const IBAN_FITS_FROM_WIDTH = 375;
 const VALIDATE = { shouldValidate: true, shouldTouch: true };
 
 interface Props {
@@ -18,6 +21,8 @@ interface Props {
 
 const PayeeFields = ({ payment: { form, account }, ibanError }: Props) => {
   const { t } = useTranslation();
+  const { largeText } = useTheme();
+  const { width } = useWindowDimensions();
   const [choosing, setChoosing] = useState(false);
 
   /** A whole IBAN is judged at once; one that is still short, only on leaving the field. */
@@ -62,6 +67,8 @@ const PayeeFields = ({ payment: { form, account }, ibanError }: Props) => {
         name="iban"
         label="IBAN"
         dense
+        multiline={largeText || width < IBAN_FITS_FROM_WIDTH}
+        submitBehavior="submit"
         valid={parseIban(form.watch('iban')).ok}
         error={ibanError}
         onChangeText={judgeIban}
