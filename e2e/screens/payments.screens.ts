@@ -79,6 +79,8 @@ tour('how a transfer ends', async ({ bank, phone, t, language, shot }) => {
   await phone.signIn(customer);
   await phone.tap('Cassetta');
   await phone.tap(t('common.continue'));
+  await phone.text(t('transfers.check.match.title')).waitFor();
+  await phone.tap(t('common.continue'));
   await phone.control(AUTHORISE_BUTTON).waitFor();
   await shot('review');
   await authoriseByCode(phone);
