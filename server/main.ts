@@ -2,6 +2,7 @@ import closeWithGrace from 'close-with-grace';
 import { systemClock } from './clock';
 import { createLog } from './log';
 import { readSettings } from './environment';
+import { trySeal } from './signatures/seal';
 import { startServer } from './startServer';
 import { exitWithReason } from './StartupError';
 
@@ -9,11 +10,9 @@ const SHUTDOWN_LIMIT_MS = 25_000;
 
 async function main() {
   const log = createLog('info');
-  const server = await startServer({
-    settings: readSettings(process.env),
-    clock: systemClock,
-    log,
-  });
+  const settings = readSettings(process.env);
+  await trySeal(settings, systemClock.now());
+  const server = await startServer({ settings, clock: systemClock, log });
   log.info({ url: server.url }, 'listening');
 
   closeWithGrace({ delay: SHUTDOWN_LIMIT_MS }, async ({ err: error }) => {

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { Client } from 'pg';
@@ -10,21 +11,31 @@ import { newCustomer } from '../dev/testing/newCustomer';
 import { paymentRequest } from '../dev/testing/paymentRequests';
 import { startRelay } from '../dev/testing/relay';
 import { startServerProcess } from '../dev/testing/serverProcess';
+import { buildServer } from '../scripts/serverBuild';
 
+const buildFolder = mkdtempSync(join(tmpdir(), 'limpida-server-'));
 let deployment;
-beforeAll(async () => void (deployment = await prepareDeployment()), 120_000);
-afterAll(() => deployment.remove());
+beforeAll(async () => {
+  [deployment] = await Promise.all([
+    prepareDeployment(),
+    buildServer(buildFolder),
+  ]);
+}, 120_000);
+afterAll(async () => {
+  rmSync(buildFolder, { recursive: true });
+  await deployment.remove();
+});
 
 const runProgram = (name, env = deployment.environment) =>
   promisify(execFile)(process.execPath, [`bin/${name}.js`], {
-    cwd: deployment.buildFolder,
+    cwd: buildFolder,
     env,
   });
 
 async function start(settings = {}) {
   const logLines = [];
   const server = await startServerProcess(
-    deployment.buildFolder,
+    [join(buildFolder, 'bin/main.js')],
     { ...deployment.environment, ...settings },
     line => logLines.push(line),
   );
@@ -35,15 +46,12 @@ async function start(settings = {}) {
 }
 
 test("the build holds nothing of dev/ or of the phone's libraries", () => {
-  const packages = readdirSync(join(deployment.buildFolder, 'node_modules'));
+  const packages = readdirSync(join(buildFolder, 'node_modules'));
   expect(packages).toContain('express');
   expect(
     packages.filter(name => /react|vite|jest|playwright/.test(name)),
   ).toEqual([]);
-  const program = readFileSync(
-    join(deployment.buildFolder, 'bin/main.js'),
-    'utf8',
-  );
+  const program = readFileSync(join(buildFolder, 'bin/main.js'), 'utf8');
   expect(new Set(program.match(/(?<=^\/\/ )\w+(?=\/.*\.ts$)/gm))).toEqual(
     new Set(['server', 'domain']),
   );

@@ -1,5 +1,5 @@
 import type { RequestHandler, Router } from 'express';
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { GatewayName } from '../../server/gateways/gateway';
 
 export const FAULT_MODES = [
@@ -36,13 +36,14 @@ export function injectFaults(controls: Router) {
       if (!mode || times <= 0) return next();
       faults.set(gateway, { mode, delayMs, times: times - 1 });
 
+      const delay = () => sleep(delayMs, undefined, { ref: false });
       if (mode === 'down') return void response.sendStatus(503);
-      if (mode === 'slow') return void setTimeout(next, delayMs).unref();
+      if (mode === 'slow') return void delay().then(next);
 
       const send = response.send.bind(response);
       response.send = (body: unknown) => {
         response.send = send;
-        if (mode === 'late') setTimeout(send, delayMs, body).unref();
+        if (mode === 'late') void delay().then(() => send(body));
         if (mode === 'garbled') send('<html>{"status":');
         if (mode === 'lostReply') response.destroy();
         return response;

@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { migrate } from '../../server/database/migrate';
 import type { Deployment } from '../testing/deployment';
 import { startRelay } from '../testing/relay';
@@ -9,8 +10,11 @@ export async function startCluster(deployment: Deployment) {
   const errorLines: string[] = [];
   const start = () =>
     startServerProcess(
-      deployment.buildFolder,
-      deployment.environment,
+      ['--import', 'tsx', join(__dirname, 'serverEntry.ts')],
+      {
+        ...deployment.environment,
+        CLOCK_OFFSET_MS: String(deployment.clock.now().getTime() - Date.now()),
+      },
       line => /^\{"level":[56]0/.test(line) && errorLines.push(line),
     );
 

@@ -1,6 +1,5 @@
 import { parseArgs } from 'node:util';
 import { exitWithReason } from '../../server/StartupError';
-import { prepareDeployment } from '../testing/deployment';
 import { soak } from './soak';
 
 async function main() {
@@ -11,12 +10,11 @@ async function main() {
       faults: { type: 'string', default: '70' },
     },
   });
-  const deployment = await prepareDeployment();
-  const report = await soak(deployment, {
+  const report = await soak({
     seed: values.seed,
     payments: Number(values.payments),
     faults: Number(values.faults),
-  }).finally(deployment.remove);
+  });
 
   console.table(report.endings);
   console.table(report.books);

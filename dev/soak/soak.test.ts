@@ -1,6 +1,5 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { OPERATION_KINDS } from '../../domain/payments/operation';
-import { prepareDeployment } from '../testing/deployment';
 import { FAULT_KINDS } from './faults';
 import { soak } from './soak';
 
@@ -8,9 +7,7 @@ test(
   'two processes under faults lose no cent',
   { timeout: 240_000 },
   async () => {
-    const deployment = await prepareDeployment();
-    onTestFinished(deployment.remove);
-    const report = await soak(deployment, {
+    const report = await soak({
       seed: 'short',
       payments: 400,
       faults: 14,

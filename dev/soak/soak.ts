@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { keepAlive } from '../../domain/auth/api';
-import type { Deployment } from '../testing/deployment';
+import { prepareDeployment } from '../testing/deployment';
 import { newCustomer, type TestCustomer } from '../testing/newCustomer';
 import { newInstrument } from '../testing/newInstrument';
+import { createTestClock } from '../testing/testClock';
 import { audit, compareBooks, countEndings, countOpen } from './audit';
 import { startCluster, type Cluster } from './cluster';
 import { newDice } from './dice';
@@ -20,6 +21,7 @@ export interface SoakPlan {
 const CUSTOMERS_AT_ONCE = 16;
 // Few enough that nobody runs into the limit of 30 payee checks a minute.
 const PAYMENTS_PER_CUSTOMER = 40;
+const A_WORKING_MORNING = '2027-03-10T08:00:00Z';
 const DRAIN_SECONDS = 90;
 
 async function openForBusiness(cluster: Cluster, plan: SoakPlan) {
@@ -89,7 +91,10 @@ async function trade(cluster: Cluster, plan: SoakPlan) {
   return { authorised, faults };
 }
 
-export async function soak(deployment: Deployment, plan: SoakPlan) {
+export async function soak(plan: SoakPlan) {
+  const deployment = await prepareDeployment(
+    createTestClock(A_WORKING_MORNING),
+  );
   const cluster = await startCluster(deployment);
   try {
     const { authorised, faults } = await trade(cluster, plan);
@@ -107,5 +112,6 @@ export async function soak(deployment: Deployment, plan: SoakPlan) {
     };
   } finally {
     await cluster.stop();
+    await deployment.remove();
   }
 }

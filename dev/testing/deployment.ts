@@ -1,7 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { buildServer } from '../../scripts/serverBuild';
 import { systemClock } from '../../server/clock';
 import { openDatabase } from '../../server/database/database';
 import { createLog } from '../../server/log';
@@ -14,23 +10,19 @@ import { devEnvironment } from '../environment';
 import { httpClient } from '../httpClient';
 import { startSimulator } from '../simulator/startSimulator';
 
-/** The production build outside the checkout, an empty database and the simulator. */
-export async function prepareDeployment() {
-  const buildFolder = await mkdtemp(join(tmpdir(), 'limpida-server-'));
+/** What server processes need around them: an empty database, the simulator and their settings. */
+export async function prepareDeployment(clock = systemClock) {
   const databaseUrl = throwawayDatabaseUrl();
-  await Promise.all([
-    buildServer(buildFolder),
-    createDatabaseIfMissing(databaseUrl),
-  ]);
+  await createDatabaseIfMissing(databaseUrl);
   const db = await openDatabase(databaseUrl, 2, createLog('silent'));
-  const simulator = await startSimulator({ port: 0, clock: systemClock });
+  const simulator = await startSimulator({ port: 0, clock });
   const environment = Object.assign(
     devEnvironment(databaseUrl, simulator.url),
     { PORT: '0' },
   );
 
   return {
-    buildFolder,
+    clock,
     databaseUrl,
     db,
     environment,
@@ -39,14 +31,10 @@ export async function prepareDeployment() {
       const backoffice = httpClient(url, environment.BACKOFFICE_KEY);
       const network = httpClient(url, environment.NETWORK_KEY);
       simulator.linkTo({ backoffice, network });
-      return { url, db, backoffice, network, simulator, clock: systemClock };
+      return { url, db, backoffice, network, simulator, clock };
     },
     async remove() {
-      await Promise.all([
-        simulator.stop(),
-        db.close(),
-        rm(buildFolder, { recursive: true }),
-      ]);
+      await Promise.all([simulator.stop(), db.close()]);
       await dropDatabase(databaseUrl);
     },
   };

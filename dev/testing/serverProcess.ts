@@ -1,17 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import type { Environment } from '../../server/environment';
 
-/** Starts a built server as an operator would, with only the given environment. */
+/** Starts a server in a Node process of its own, with only the given environment. */
 export async function startServerProcess(
-  buildFolder: string,
+  nodeArguments: string[],
   environment: Environment,
   onLog: (line: string) => void = () => undefined,
 ) {
-  const child = spawn(process.execPath, [join(buildFolder, 'bin/main.js')], {
-    cwd: buildFolder,
+  const child = spawn(process.execPath, nodeArguments, {
     env: environment as NodeJS.ProcessEnv,
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -2,8 +2,7 @@ import type { ErrorRequestHandler } from 'express';
 import { STATUS_CODES } from 'node:http';
 import { ERROR_STATUS } from '../../domain/api/errorCodes';
 import type { ProblemBody } from '../../domain/api/problem';
-import { isOutage } from '../database/outage';
-import { GatewayError } from '../gateways/gateway';
+import { isPassing, logFailure } from '../failures';
 import type { Log } from '../log';
 import { Problem } from './Problem';
 
@@ -13,8 +12,7 @@ export function toProblem(error: Error & { status?: number }) {
   if (error.status === 413) return new Problem('bodyTooLarge');
   if (error.status && error.status < 500)
     return new Problem('malformedRequest');
-  const away = error instanceof GatewayError || isOutage(error);
-  return new Problem(away ? 'serviceUnavailable' : 'internalError');
+  return new Problem(isPassing(error) ? 'serviceUnavailable' : 'internalError');
 }
 
 export const answerError =
@@ -23,8 +21,10 @@ export const answerError =
     const { code, facts } = toProblem(error);
     const status = ERROR_STATUS[code];
     if (status >= 500) {
-      const entry = { requestId: response.get('X-Request-ID'), error };
-      log[code === 'internalError' ? 'error' : 'warn'](entry, 'request failed');
+      logFailure(log, 'request failed', {
+        requestId: response.get('X-Request-ID'),
+        error,
+      });
     }
     if (response.headersSent) {
       response.destroy();

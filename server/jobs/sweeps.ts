@@ -1,6 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { isOutage } from '../database/outage';
+import { logFailure } from '../failures';
 import type { Services } from '../services';
+import { repeat } from './repeat';
 
 /**
  * Work that falls due with time. What is due is read from the database and the clock,
@@ -12,30 +12,16 @@ export interface Sweep {
   run(services: Services): Promise<unknown>;
 }
 
-function repeat(sweep: Sweep, services: Services) {
-  const stopping = new AbortController();
-  const { signal } = stopping;
-
-  async function loop() {
-    while (!signal.aborted) {
-      await sweep.run(services).catch((error: Error) => {
-        services.log[isOutage(error) ? 'warn' : 'error'](
-          { sweep: sweep.name, error },
-          'sweep failed',
-        );
-      });
-      await sleep(sweep.everyMs, undefined, { signal }).catch(() => undefined);
-    }
-  }
-
-  const finished = loop();
-  return () => {
-    stopping.abort();
-    return finished;
-  };
-}
-
 export function startSweeps(sweeps: Sweep[], services: Services) {
-  const stops = sweeps.map(sweep => repeat(sweep, services));
-  return { stop: () => Promise.all(stops.map(stop => stop())) };
+  const running = sweeps.map(sweep =>
+    repeat(sweep.everyMs, () =>
+      sweep.run(services).catch((error: Error) =>
+        logFailure(services.log, 'sweep failed', {
+          sweep: sweep.name,
+          error,
+        }),
+      ),
+    ),
+  );
+  return { stop: () => Promise.all(running.map(sweep => sweep.stop())) };
 }

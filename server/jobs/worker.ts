@@ -1,52 +1,78 @@
-import { Logger, run, type TaskList } from 'graphile-worker';
+import {
+  Logger,
+  run,
+  runMigrations,
+  type RunnerOptions,
+  type Task,
+} from 'graphile-worker';
+import { addAbortListener } from 'node:events';
 import { createPool } from '../database/pool';
+import { logFailure } from '../failures';
 import type { Services } from '../services';
 import type { Job } from './job';
+import { repeat } from './repeat';
 
 // Jobs mostly wait on gateways, holding no database connection meanwhile.
 const CONCURRENT_JOBS = 100;
 const QUEUE_POOL_SIZE = 3;
 const COMPLETION_BATCH_MS = 100;
+const RESTART_PAUSE_MS = 250;
+
+const asTask =
+  (job: Job, services: Services): Task =>
+  payload =>
+    job.run(payload, services).catch((error: Error) => {
+      logFailure(services.log, 'job failed', { job: job.name, error });
+      // The queue stores and logs this message, so it must hold no customer's data.
+      throw new Error('see the server log');
+    });
+
+async function workUntil(stopping: AbortSignal, options: RunnerOptions) {
+  const runner = await run(options);
+  const listener = addAbortListener(
+    stopping,
+    () => void runner.stop().catch(() => undefined),
+  );
+  await runner.promise.finally(() => listener[Symbol.dispose]());
+}
 
 export async function startWorker(jobs: Job[], services: Services) {
   const { log, settings, db } = services;
-  const taskList: TaskList = {};
-  for (const job of jobs) {
-    taskList[job.name] = payload =>
-      job.run(payload, services).catch((error: unknown) => {
-        log.error({ job: job.name, error }, 'job failed');
-        // The queue stores and logs this message, so it must hold no customer's data.
-        throw new Error('see the server log');
-      });
-  }
-
   const pgPool = createPool(
     { connectionString: settings.DATABASE_URL, max: QUEUE_POOL_SIZE },
     log,
   );
-  const start = () =>
-    run({
-      pgPool,
-      taskList,
-      crontab: '',
-      noHandleSignals: true,
-      logger: new Logger(() => (level, message) => {
-        if (level === 'error') log.warn(message);
-      }),
-      preset: {
-        worker: {
-          concurrentJobs: CONCURRENT_JOBS,
-          localQueue: { size: CONCURRENT_JOBS + 1 },
-          completeJobBatchDelay: COMPLETION_BATCH_MS,
-          failJobBatchDelay: COMPLETION_BATCH_MS,
-        },
+  const options: RunnerOptions = {
+    pgPool,
+    taskList: Object.fromEntries(
+      jobs.map(job => [job.name, asTask(job, services)]),
+    ),
+    parsedCronItems: [],
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message) => {
+      if (level === 'error') log.warn(message);
+    }),
+    preset: {
+      worker: {
+        concurrentJobs: CONCURRENT_JOBS,
+        localQueue: { size: CONCURRENT_JOBS + 1 },
+        completeJobBatchDelay: COMPLETION_BATCH_MS,
+        failJobBatchDelay: COMPLETION_BATCH_MS,
       },
-    });
+    },
+  };
 
-  // The queue installs its own tables on starting, so processes take turns.
-  const runner = await db.transaction(async tx => {
-    await tx.run("select pg_advisory_xact_lock(hashtext('start worker'))");
-    return start();
+  // The queue installs its own tables, so processes that start together take turns.
+  await db.transaction(async tx => {
+    await tx.run("select pg_advisory_xact_lock(hashtext('install queue'))");
+    await runMigrations(options);
   });
-  return { stop: () => runner.stop().then(() => pgPool.end()) };
+
+  // The queue's runner ends itself after some database errors, and expects to be started anew.
+  const working = repeat(RESTART_PAUSE_MS, stopping =>
+    workUntil(stopping, options).catch((error: Error) =>
+      logFailure(log, 'worker failed', { error }),
+    ),
+  );
+  return { stop: () => working.stop().then(() => pgPool.end()) };
 }

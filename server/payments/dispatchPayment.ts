@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../domain/calendar/days';
 import { later } from '../clock';
-import { GATEWAY_TIMEOUT_MS, GatewayError } from '../gateways/gateway';
+import { logFailure } from '../failures';
+import { GATEWAY_TIMEOUT_MS } from '../gateways/gateway';
 import type { Job } from '../jobs/job';
 import { settle } from './endOperation';
 import { HANDLERS } from './handlers';
@@ -45,11 +46,8 @@ export const dispatchPayment: Job<{ id: string; attempts: number }> = {
     // Silence is not failure: the money may have left, so only an answer ends a payment.
     const answer = await HANDLERS[operation.kind]
       .dispatch(operation, services)
-      .catch((error: unknown) => {
-        log[error instanceof GatewayError ? 'warn' : 'error'](
-          { operationId: id, error },
-          'no answer',
-        );
+      .catch((error: Error) => {
+        logFailure(log, 'no answer', { operationId: id, error });
         return { status: 'pending' as const };
       });
 
