@@ -42,12 +42,12 @@ const BILLS = [
 
 const MANDATES = [
   {
-    creditor: 'Rete Libera Fibra',
+    creditor: 'Auto in Comune',
     creditorId: 'IT76ZZZ0000004920160282',
-    mandateRef: 'RL-0048213',
-    category: 'phone',
-    description: 'Canone fibra',
-    monthlyCents: [2_690, 2_690, 2_690, 2_490],
+    mandateRef: 'AC-0048213',
+    category: 'transport',
+    description: 'Car sharing',
+    monthlyCents: [2_690, 4_120, 1_850, 2_490],
   },
   {
     creditor: 'Mutua Sanitaria Aurora',

@@ -17,7 +17,7 @@ tour('RiBa, direct debits and Coming up', async tools => {
   await back();
   await phone.tap(t('collections.mandates.tab'));
   await shot('mandates');
-  await phone.tap('Rete Libera');
+  await phone.tap('Auto in Comune');
   await shot('mandate');
   await back();
   await back();

@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { checkedBy } from '../../../../domain/api/schemas';
-import { parseAmount } from '../../../../domain/money/parseAmount';
 import {
   arrowSlipSchema,
   EXEMPTION_CODES,
@@ -13,22 +11,17 @@ import FormField from '../../components/FormField';
 import FormSelectField from '../../components/FormSelectField';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
-import { centsOf } from '../checkout/centsOf';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
-import { usePaymentForm } from '../checkout/usePaymentForm';
-import { usePaymentLimits } from '../checkout/usePaymentLimits';
 import BoxNumber from './BoxNumber';
 import PaperCard from './PaperCard';
 import type { SlipFormProps } from './papers';
+import { useCopiedSlip } from './useCopiedSlip';
 
-const schema = arrowSlipSchema.shape({ amount: checkedBy(parseAmount) });
-const kind = 'arrowSlip';
 const CINS = ['amountCin', 'middleCin', 'overallCin'] as const;
 
 const BLANK = {
   payeeName: '',
   iban: '',
-  amount: '',
   reason: '',
   paymentCode: '',
   amountCin: '',
@@ -39,23 +32,11 @@ const BLANK = {
 
 const ArrowSlipForm = (props: SlipFormProps) => {
   const { t } = useTranslation();
-  const payment = usePaymentForm({
-    name: 'slip/arrow',
-    prefill: props.prefill,
-    schema,
-    blank: BLANK,
-    toRequest: ({ amount, ...payload }) => ({
-      kind,
-      amountCents: centsOf(amount),
-      payload,
-    }),
-  });
-  const { control, watch } = payment.form;
-  const limits = usePaymentLimits({
-    kind,
-    account: payment.account,
-    amountCents: centsOf(watch('amount')),
-  });
+  const { payment, control, limits } = useCopiedSlip(
+    props,
+    arrowSlipSchema,
+    BLANK,
+  );
 
   return (
     <PaymentFormScreen

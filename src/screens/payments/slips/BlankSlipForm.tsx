@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { checkedBy } from '../../../../domain/api/schemas';
-import { parseAmount } from '../../../../domain/money/parseAmount';
 import {
   blankSlipSchema,
   MAX_REASON_LENGTH,
@@ -10,37 +8,22 @@ import { DIGITS } from '../../components/codeKeyboards';
 import FactRow from '../../components/FactRow';
 import FormAmountField from '../../components/FormAmountField';
 import FormField from '../../components/FormField';
-import { centsOf } from '../checkout/centsOf';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
-import { usePaymentForm } from '../checkout/usePaymentForm';
-import { usePaymentLimits } from '../checkout/usePaymentLimits';
 import BoxNumber from './BoxNumber';
 import PaperCard from './PaperCard';
 import type { SlipFormProps } from './papers';
+import { useCopiedSlip } from './useCopiedSlip';
 
-const schema = blankSlipSchema.shape({ amount: checkedBy(parseAmount) });
-const kind = 'postalSlip';
+const BLANK = { postalAccount: '', payeeName: '', reason: '' };
 
 const BlankSlipForm = (props: SlipFormProps) => {
   const { t } = useTranslation();
   const { fullName } = useCustomer();
-  const payment = usePaymentForm({
-    name: 'slip/blank',
-    prefill: props.prefill,
-    schema,
-    blank: { postalAccount: '', amount: '', payeeName: '', reason: '' },
-    toRequest: ({ amount, ...payload }) => ({
-      kind,
-      amountCents: centsOf(amount),
-      payload,
-    }),
-  });
-  const { control, watch } = payment.form;
-  const limits = usePaymentLimits({
-    kind,
-    account: payment.account,
-    amountCents: centsOf(watch('amount')),
-  });
+  const { payment, control, limits } = useCopiedSlip(
+    props,
+    blankSlipSchema,
+    BLANK,
+  );
 
   return (
     <PaymentFormScreen
