@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { holdFunds } from '../dev/testing/holdFunds';
 import { expect, test } from './fixtures';
 
@@ -85,4 +87,31 @@ test('Home refreshes on a pull, explains its balances and hides them', async ({
   await expect(phone.text('already off your available balance')).toBeVisible();
   await expect(page.locator('body')).not.toContainText(/€\d/);
   await expect(page.getByLabel(/\d euro/)).toHaveCount(0);
+});
+
+test('Receive draws an EPC code that a scanner reads', async ({
+  bank,
+  phone,
+  page,
+}) => {
+  const customer = await bank.newCustomer({ fullName: 'Niccolò Neri' });
+  await phone.signIn(customer);
+  await phone.tap('Receive');
+  const code = page.getByRole('img', { name: 'QR code' });
+
+  await phone.fill({ 'Amount (optional)': '1.500' });
+  await expect(phone.text('Thousands or decimals?')).toBeVisible();
+  await expect(code).toBeHidden();
+
+  await phone.fill({
+    'Amount (optional)': '27,5',
+    'Purpose (optional)': 'Caffè',
+  });
+  const wasm = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
+  prepareZXingModule({ overrides: { wasmBinary: await readFile(wasm) } });
+  const [read] = await readBarcodes(await code.screenshot());
+  expect(read).toMatchObject({
+    ecLevel: 'M',
+    text: `BCD\n002\n1\nSCT\n\nNiccolò Neri\n${customer.iban}\nEUR27.50\n\n\nCaffè`,
+  });
 });

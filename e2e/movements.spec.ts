@@ -70,6 +70,12 @@ test('movements are scrolled, searched, filtered and exported', async ({
 
   await phone.tap('Clear filters');
   await expect(phone.control(/^Emporio 2 /)).toBeVisible();
+
+  await phone.control('Type').press('Enter');
+  await page.getByRole('radio', { name: 'Money in' }).press('Space');
+  await phone.control('Show movements').press('Enter');
+  await expect(phone.control('Niccolò')).toBeVisible();
+  await expect(phone.control(/^Money in$/)).toBeFocused();
 });
 
 test('a month’s category opens its movements', async ({ bank, phone }) => {

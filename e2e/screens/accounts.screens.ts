@@ -86,7 +86,17 @@ tour('long names and large sums', async ({ phone, bank, t, shot }) => {
   await shot('movement-pending');
 });
 
-tour('a new account', async ({ phone, shot }) => {
+tour('a new account', async ({ phone, t, shot }) => {
   await phone.signIn(DEMO_LOGINS.sara);
   await shot('home-empty');
+  await phone.setConditions({ error: 'internalError' });
+  await phone.tap(t('accounts.months.title'));
+  await shot('months-failed');
+  await phone.setConditions({});
+  await phone.tap(t('common.retry'));
+  await shot('months-empty');
+  await phone.tap(t('common.back'));
+  await phone.setConditions({ delayMs: 14_000 });
+  await phone.tap(t('home.allMovements'));
+  await shot('detail-loading', { loading: true });
 });

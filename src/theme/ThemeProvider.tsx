@@ -16,14 +16,17 @@ import { coloursFor } from './colours';
 import { typeFor } from './type';
 
 const LARGE_TEXT_SCALE = 1.35;
+const NARROW_BELOW = 360;
 
 const buildTheme = (
   dark: boolean,
   accent: Accent,
   textScale: number,
   systemScale: number,
+  narrow: boolean,
 ) => ({
   dark,
+  narrow,
   colours: coloursFor(dark ? 'dark' : 'light', accent),
   type: typeFor(textScale),
   shadow: `0 2px 8px rgba(12, 22, 36, ${dark ? 0.4 : 0.08})`,
@@ -42,7 +45,7 @@ function paperThemeOf({ dark, colours }: Theme) {
 /** Enlarges text where the host has no text size of its own to follow. */
 export const TextScaleContext = createContext(1);
 
-const ThemeContext = createContext(buildTheme(false, 'blue', 1, 1));
+const ThemeContext = createContext(buildTheme(false, 'blue', 1, 1, false));
 
 export const useTheme = () => useContext(ThemeContext);
 
@@ -63,11 +66,12 @@ export const ThemeProvider = ({ theme, accent, children }: Props) => {
     Appearance.getColorScheme,
   );
   const textScale = useContext(TextScaleContext);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
+  const narrow = width < NARROW_BELOW;
   const dark = (theme === 'system' ? system : theme) === 'dark';
   const value = useMemo(
-    () => buildTheme(dark, accent, textScale, fontScale),
-    [dark, accent, textScale, fontScale],
+    () => buildTheme(dark, accent, textScale, fontScale, narrow),
+    [dark, accent, textScale, fontScale, narrow],
   );
   const paperTheme = useMemo(() => paperThemeOf(value), [value]);
   return (

@@ -2,7 +2,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { Account } from '../../../domain/accounts/account';
 import { inGroupsOfFour } from '../../../domain/text';
 import { useCopy } from '../../helper/useCopy';
@@ -17,9 +16,8 @@ import BalancesSheet from './BalancesSheet';
 
 const AccountHero = ({ account }: { account: Account }) => {
   const { t } = useTranslation();
-  const { colours } = useTheme();
+  const { colours, narrow } = useTheme();
   const styles = useStyles();
-  const narrow = useWindowDimensions().width < 360;
   const copy = useCopy();
   const [explaining, setExplaining] = useState(false);
 

@@ -1,4 +1,3 @@
-import { formatFigure } from '../../../domain/money/formatMoney';
 import { useLanguage } from '../../i18n/useLanguage';
 import Field, { type FieldProps } from './Field';
 
@@ -10,7 +9,6 @@ const AmountField = (props: FieldProps) => {
       large
       inputMode="decimal"
       autoComplete="off"
-      placeholder={formatFigure(0, language)}
       {...(language === 'it' ? { suffix: '€' } : { prefix: '€' })}
       {...props}
     />

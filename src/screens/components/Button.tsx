@@ -74,6 +74,7 @@ export default Button;
 
 const useStyles = makeStyles(({ colours }) => ({
   button: {
+    opacity: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -93,7 +94,6 @@ const useStyles = makeStyles(({ colours }) => ({
   text: { minHeight: TOUCH_TARGET, paddingHorizontal: space.sm },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: space.md },
   blocked: {
-    opacity: 1,
     backgroundColor: colours.divider,
     borderColor: colours.divider,
   },

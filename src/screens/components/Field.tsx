@@ -112,6 +112,6 @@ export default Field;
 const styles = StyleSheet.create({
   start: { paddingLeft: 14 },
   afterPrefix: { paddingLeft: 6 },
-  marks: { paddingLeft: space.xs },
+  marks: { paddingLeft: space.xs, paddingRight: space.xs },
   end: { paddingRight: space.md },
 });

@@ -15,7 +15,7 @@ interface Props extends BareInputProps {
 
 const SearchField = ({ label, ...input }: Props) => {
   const { t } = useTranslation();
-  const { colours, largeText } = useTheme();
+  const { colours, largeText, narrow } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
@@ -24,7 +24,7 @@ const SearchField = ({ label, ...input }: Props) => {
       <BareInput
         role="searchbox"
         aria-label={label}
-        placeholder={largeText ? t('common.search') : label}
+        placeholder={largeText || narrow ? t('common.search') : label}
         autoCapitalize="none"
         autoComplete="off"
         enterKeyHint="search"

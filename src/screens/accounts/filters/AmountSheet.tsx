@@ -64,7 +64,6 @@ const AmountSheet = ({ filter, onApply, onClose }: FilterSheetProps) => {
         control={control}
         name="max"
         label={t('accounts.filters.max')}
-        placeholder=""
         hint={t('accounts.filters.amountHint')}
         onSubmitEditing={() => apply()}
       />

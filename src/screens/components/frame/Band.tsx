@@ -17,11 +17,12 @@ const REACH = RIPPLE_COUNT * RIPPLE_GAP;
 interface Props {
   /** How far below the screen's top this piece of the band begins. */
   offset?: number;
-  centred?: boolean;
+  /** Centres the ripples below a bar of this height. Otherwise they are in the corner. */
+  centredBelow?: number;
 }
 
 /** Fills its parent with the gradient and its ripples. */
-const Band = ({ offset = 0, centred = false }: Props) => {
+const Band = ({ offset = 0, centredBelow }: Props) => {
   const { colours } = useTheme();
   const gradientId = useId();
   return (
@@ -39,7 +40,13 @@ const Band = ({ offset = 0, centred = false }: Props) => {
           </Defs>
           <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
         </Svg>
-        <View style={centred ? styles.centre : styles.corner}>
+        <View
+          style={
+            centredBelow === undefined
+              ? styles.corner
+              : [styles.centre, { marginTop: centredBelow }]
+          }
+        >
           <Svg width={REACH * 2} height={REACH * 2}>
             {Array.from({ length: RIPPLE_COUNT }, (_, ring) => (
               <Circle
@@ -71,7 +78,7 @@ const styles = StyleSheet.create({
   corner: { position: 'absolute', top: 30 - REACH, right: 40 - REACH },
   centre: {
     position: 'absolute',
-    top: 150 - REACH,
+    top: 106 - REACH,
     left: '50%',
     marginLeft: -REACH,
   },

@@ -45,7 +45,7 @@ const Frame = ({
           if (layout.height > 0) setBarHeight(layout.height);
         }}
       >
-        <Band centred={!hasBar} />
+        <Band centredBelow={hasBar ? undefined : barHeight} />
         {hasBar && <TopBar {...props} />}
         {!online && (
           <View style={styles.banner}>

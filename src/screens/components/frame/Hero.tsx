@@ -23,7 +23,10 @@ const Hero = ({ variant, hero, overlap = 40 }: FrameProps) => {
       ]}
     >
       <View style={styles.overscroll} />
-      <Band offset={barHeight} centred={variant === 'hero'} />
+      <Band
+        offset={barHeight}
+        centredBelow={variant === 'hero' ? barHeight : undefined}
+      />
       {hero}
     </View>
   );
