@@ -31,7 +31,7 @@ export const CONTACTS: InputOf<typeof publishContacts>['body']['items'] = [
   },
   {
     kind: 'post',
-    value: 'Riviera delle Sorgenti 12, 35100 Padova',
+    value: 'Riviera delle Sorgenti 12, Padova',
     label: { it: 'Sede e ufficio reclami', en: 'Head office and complaints' },
     note: {
       it: 'Per lettere e raccomandate',

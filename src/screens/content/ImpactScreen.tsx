@@ -57,6 +57,7 @@ const ImpactScreen = () => {
       }
       onRefresh={() =>
         Promise.all([
+          signedIn && accounts.refetch(),
           lending.refetch(),
           projects.query.refetch(),
           articles.query.refetch(),

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Article } from '../../../../domain/content/article';
-import { makeStyles, space } from '../../../theme';
+import { space } from '../../../theme';
 import Section from '../../components/Section';
 import ArticleCard from '../articles/ArticleCard';
 
@@ -12,7 +12,6 @@ const FundedProjects = ({
   stories: Article[];
 }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   if (!latest) return null;
 
@@ -50,12 +49,12 @@ const FundedProjects = ({
 export default FundedProjects;
 
 // The strip runs to the screen's edges, and leaves room for its cards' shadows.
-const useStyles = makeStyles(({ largeText }) => ({
+const styles = StyleSheet.create({
   strip: { marginHorizontal: -space.lg, marginVertical: -space.sm },
   cards: {
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  card: { width: largeText ? 272 : 224 },
-}));
+  card: { width: 268 },
+});

@@ -21,7 +21,7 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import OrderAccountRow from './OrderAccountRow';
 import OrderFigures from './OrderFigures';
-import { useOrder } from './useOrders';
+import { useOrder } from './useOrder';
 
 const OrderReviewScreen = ({
   route,

@@ -13,7 +13,7 @@ import OrderAccountRow from './OrderAccountRow';
 import OrderFigures from './OrderFigures';
 import OrderTimeline from './OrderTimeline';
 import { STATUS_LOOKS } from './statusLooks';
-import { useOrder } from './useOrders';
+import { useOrder } from './useOrder';
 
 const OrderScreen = ({ route, navigation }: ScreenProps<'Order'>) => {
   const { t } = useTranslation();

@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useOnline } from '../../components/contexts';
+
+const POLL_MS = 1500;
+
+/** Asks again while something is awaited, and its screen is in view. */
+export function usePolling(
+  { refetch }: { refetch(): unknown },
+  awaited: boolean,
+) {
+  const focused = useIsFocused();
+  const polling = useOnline() && focused && awaited;
+  useEffect(() => {
+    if (!polling) return undefined;
+    const timer = setInterval(() => refetch(), POLL_MS);
+    return () => clearInterval(timer);
+  }, [polling, refetch]);
+}
