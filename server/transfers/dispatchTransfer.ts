@@ -86,9 +86,11 @@ async function payOtherBank(
 ): Promise<Verdict | undefined> {
   const mayHaveLeft = transfer.attempts > 1;
   const bank = await findBank(gateways.directory, transfer.payload.iban);
+  if (!bank && !mayHaveLeft)
+    return { status: 'rejected', reason: BANK_NOT_IN_SCHEME };
   const message = toMessage(transfer, {
     payerBic: settings.BANK_BIC,
-    // Clearing finds a transfer by its id, so one to a bank that has left can still be asked about.
+    // Only clearing can end a transfer that may have left, even if its bank is no longer listed.
     payeeBic: bank?.bic ?? settings.BANK_BIC,
   });
 
@@ -96,7 +98,6 @@ async function payOtherBank(
     const report = await askStatus(gateways.clearing, message, clock.now());
     if (report.reason !== NEVER_RECEIVED) return verdictOf(report);
   }
-  if (!bank) return { status: 'rejected', reason: BANK_NOT_IN_SCHEME };
   // Every copy has the same id, so only the first to arrive is paid.
   return verdictOf(await sendTransfer(gateways.clearing, message, clock.now()));
 }
