@@ -21,7 +21,7 @@ export const DEMO_OFFERS: Required<Offers> = {
   },
   timeDeposit: {
     minCents: 50_000,
-    maxCents: 10_000_000,
+    maxCents: 5_000_000,
     durations: [
       { months: 6, rate: '1.75' },
       { months: 12, rate: '2.25' },

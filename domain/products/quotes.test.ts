@@ -74,6 +74,18 @@ describe('a loan', () => {
     });
   });
 
+  test('takes its TAEG from what is really paid, a larger last instalment included', () => {
+    const quote = quoteLoan({
+      amountCents: 100_000,
+      months: 12,
+      tan: '0',
+      upfrontFeesCents: 5000,
+      feePerInstalmentCents: 0,
+    });
+    expect(paymentsOf(quote)).toEqual([...Array(11).fill(8333), 8337]);
+    expect(quote.taeg).toBe('10.01');
+  });
+
   test('repays exactly its amount, and costs exactly its total', () => {
     fc.assert(
       fc.property(anyLoan, loan => {

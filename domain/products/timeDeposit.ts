@@ -40,7 +40,8 @@ export const exampleDeposit = ({
   durations,
 }: DepositConditions) => ({
   amountCents: nearestWithin(100_000, minCents, maxCents),
-  months: durations[0]?.months ?? 0,
+  months:
+    (durations.find(each => each.months === 12) ?? durations[0])?.months ?? 0,
 });
 
 export const depositQuoteOf = ({

@@ -17,7 +17,7 @@ export const INK = {
 
 const SKIES = {
   blue: { light: '#DCECFB', dark: '#2A4C73' },
-  amber: { light: '#FFF0CF', dark: '#4F4A45' },
+  amber: { light: '#FFF0CF', dark: '#5A4058' },
   violet: { light: '#ECE5FB', dark: '#3D3A6E' },
   teal: { light: '#D8F1EC', dark: '#24565C' },
 };

@@ -13,10 +13,34 @@ import { contract, informationSheet, type Parties } from './paper';
 const ABOUT: Passage = {
   title: { it: 'Che cos’è il conto corrente', en: 'What a current account is' },
   text: {
-    it: 'Con il conto corrente la Banca custodisce i risparmi del Cliente ed esegue per lui incassi e pagamenti, nei limiti del saldo disponibile. Il rischio di uso illecito delle credenziali si riduce al minimo non comunicando mai a nessuno password e codici monouso.',
+    it: 'Con il conto corrente la Banca custodisce i risparmi del Cliente ed ne esegue incassi e pagamenti, nei limiti del saldo disponibile. Il rischio di uso illecito delle credenziali si riduce al minimo non comunicando mai a nessuno password e codici monouso.',
     en: 'With a current account the Bank keeps the Customer’s money, and makes and receives payments for them within the available balance. The risk of misuse is kept to a minimum by never sharing a password or a one-time code with anyone.',
   },
 };
+
+const GLOSSARY: Passage[] = [
+  {
+    title: { it: 'Saldo contabile', en: 'Accounting balance' },
+    text: {
+      it: 'La somma di tutti i movimenti registrati sul conto.',
+      en: 'The sum of all the movements booked on the account.',
+    },
+  },
+  {
+    title: { it: 'Saldo disponibile', en: 'Available balance' },
+    text: {
+      it: 'La somma che il Cliente può usare: il saldo contabile meno gli importi prenotati.',
+      en: 'What the Customer can use: the accounting balance less any money held.',
+    },
+  },
+  {
+    title: { it: 'Bonifico istantaneo', en: 'Instant transfer' },
+    text: {
+      it: 'Un bonifico SEPA accreditato entro dieci secondi, a qualsiasi ora, e non revocabile.',
+      en: 'A SEPA transfer that arrives within ten seconds, at any hour, and cannot be revoked.',
+    },
+  },
+];
 
 const CLAUSES: Passage[] = [
   {
@@ -90,6 +114,7 @@ export function accountPapers(
       {
         headline: { figure },
         about: [ABOUT, DEPOSIT_GUARANTEE],
+        glossary: GLOSSARY,
         conditions: [{ facts: [...summary, ...appFees(voice)] }],
       },
       parties,

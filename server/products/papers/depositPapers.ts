@@ -16,6 +16,30 @@ const ABOUT: Passage = {
   },
 };
 
+const GLOSSARY: Passage[] = [
+  {
+    title: { it: 'Conto di appoggio', en: 'Linked account' },
+    text: {
+      it: 'Il conto corrente da cui la somma è prelevata e su cui torna alla scadenza.',
+      en: 'The current account that the sum comes from, and returns to at maturity.',
+    },
+  },
+  {
+    title: { it: 'Tasso annuo lordo', en: 'Gross yearly rate' },
+    text: {
+      it: 'Il tasso con cui si calcolano gli interessi, prima delle imposte.',
+      en: 'The rate at which interest is worked out, before tax.',
+    },
+  },
+  {
+    title: { it: 'Ritenuta fiscale', en: 'Tax withheld' },
+    text: {
+      it: 'L’imposta sugli interessi, che la Banca trattiene e versa allo Stato per conto del Cliente.',
+      en: 'The tax on interest, which the Bank keeps back and pays to the State for the Customer.',
+    },
+  },
+];
+
 const CLAUSES: Passage[] = [
   {
     title: { it: 'Costituzione del deposito', en: 'Funding the deposit' },
@@ -66,6 +90,7 @@ export function depositPapers(
       {
         headline: { figure },
         about: [ABOUT, DEPOSIT_GUARANTEE],
+        glossary: GLOSSARY,
         conditions: [{ facts: summary }, { note }],
       },
       parties,

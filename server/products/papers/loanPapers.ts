@@ -10,6 +10,7 @@ import { LOAN_CLAUSES, LOAN_RIGHTS } from './loanWording';
 import {
   addressee,
   contract,
+  listed,
   meansFacts,
   type Paper,
   type Parties,
@@ -91,7 +92,7 @@ function creditInformation(
   parties: Parties,
   voice: Voice,
 ): Paper {
-  const { say, money, language } = voice;
+  const { say, money } = voice;
   return {
     title: say(
       'Informazioni europee sul credito',
@@ -139,11 +140,7 @@ function creditInformation(
           '4. Other important legal points',
         ),
       },
-      {
-        bullets: [...LOAN_RIGHTS, COMPLAINTS].map(
-          ({ title, text }) => `${title[language]}. ${text[language]}`,
-        ),
-      },
+      listed([...LOAN_RIGHTS, COMPLAINTS], voice),
       addressee(parties, voice),
     ],
   };

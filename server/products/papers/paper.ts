@@ -26,7 +26,13 @@ export interface Parties {
   madeAt: Date;
 }
 
-export const sections = (passages: Passage[], { language }: Voice) =>
+export const listed = (passages: Passage[], { language }: Voice): Block => ({
+  bullets: passages.map(
+    ({ title, text }) => `${title[language]}. ${text[language]}`,
+  ),
+});
+
+const sections = (passages: Passage[], { language }: Voice) =>
   passages.flatMap(({ title, text }): Block[] => [
     { heading: title[language] },
     { paragraph: text[language] },
@@ -66,6 +72,7 @@ interface Sheet {
   headline: Block;
   about: Passage[];
   conditions: Block[];
+  glossary?: Passage[];
 }
 
 /** The "foglio informativo": the bank, the product and its risks, its prices, and how to complain. */
@@ -81,6 +88,12 @@ export const informationSheet = (
     { heading: voice.say('Condizioni economiche', 'Rates and charges') },
     ...sheet.conditions,
     ...sections([COMPLAINTS], voice),
+    ...(sheet.glossary
+      ? [
+          { heading: voice.say('Legenda', 'Glossary') },
+          listed(sheet.glossary, voice),
+        ]
+      : []),
     addressee(parties, voice),
   ],
 });

@@ -27,6 +27,7 @@ export const words: typeof italian.words = {
     action: 'Find a branch',
   },
   form: {
+    incomplete: 'Complete or correct the marked fields.',
     adjustAmount: 'Adjust the amount',
     term: 'Term',
     adjustTerm: 'Adjust the term',

@@ -3,10 +3,11 @@ import type * as italian from '../it/proposals';
 export const words: typeof italian.words = {
   title: 'Proposals',
   one: 'Proposal',
+  kind: 'Investment proposal',
   past: 'Archive',
   banner_one: 'A new proposal from your adviser',
   banner_other: '{{count}} new proposals from your adviser',
-  adviser: 'Ethical-finance adviser · {{day}}',
+  adviser: 'Adviser · {{day}}',
   expiry: 'Expiry: {{day}}',
   statuses: {
     new: 'New',

@@ -24,7 +24,7 @@ export const productPages = {
     tagline: 'I tuoi risparmi crescono, e fanno crescere',
     pitch:
       'Metti da parte una somma per il tempo che scegli. Intanto finanzia progetti sociali e ambientali.',
-    highlight: 'Fino a {{rate}} annuo lordo',
+    highlight: 'Tasso annuo lordo fino a {{rate}}',
     first: {
       title: 'Tasso fisso',
       detail: 'Sai da subito quanto riceverai, al centesimo',
@@ -73,7 +73,7 @@ export const productPages = {
     },
     second: {
       title: 'Subito sul tuo conto',
-      detail: 'Ricevi la somma appena approviamo la richiesta',
+      detail: 'Ricevi la somma appena approviamo',
     },
     third: {
       title: 'Estingui quando vuoi',

@@ -26,6 +26,7 @@ export const words = {
     action: 'Trova una filiale',
   },
   form: {
+    incomplete: 'Completa o correggi i campi evidenziati.',
     adjustAmount: 'Regola l’importo',
     term: 'Durata',
     adjustTerm: 'Regola la durata',

@@ -1,10 +1,11 @@
 export const words = {
   title: 'Proposte',
   one: 'Proposta',
+  kind: 'Proposta di investimento',
   past: 'Archivio',
   banner_one: 'Una nuova proposta dal tuo consulente',
   banner_other: '{{count}} nuove proposte dal tuo consulente',
-  adviser: 'Consulente di finanza etica · {{day}}',
+  adviser: 'Consulente · {{day}}',
   expiry: 'Scadenza: {{day}}',
   statuses: {
     new: 'Nuova',

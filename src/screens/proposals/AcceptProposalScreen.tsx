@@ -36,7 +36,7 @@ const AcceptProposalScreen = ({
   const summary = (
     <SubjectHeading
       icon={FilePenLine}
-      title={query.data.title}
+      title={t('proposals.kind')}
       subtitle={query.data.adviserName}
     />
   );

@@ -1,3 +1,4 @@
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import {
   awaitsAnswer,
@@ -54,6 +55,7 @@ const ProposalCard = ({ proposal, onPress }: Props) => {
           )}
           <Divider />
           <SubjectHeading
+            icon={UserRound}
             title={proposal.adviserName}
             subtitle={t('proposals.adviser', {
               day: format.relativeDay(proposal.createdAt),

@@ -42,30 +42,30 @@ const ProposalScreen = ({
     else showToast(t('proposals.decline.done'), 'success');
   };
 
-  const answers = query.data && awaitsAnswer(query.data) && (
-    <>
-      <SignButton
-        subject={query.data}
-        label={t('proposals.accept')}
-        onPress={() => navigation.navigate('AcceptProposal', params)}
-      />
-      <Button
-        variant="text"
-        label={t('proposals.decline.action')}
-        needsNetwork
-        onPress={() => setAsking(true)}
-      />
-    </>
+  const acceptButton = query.data && awaitsAnswer(query.data) && (
+    <SignButton
+      subject={query.data}
+      label={t('proposals.accept')}
+      onPress={() => navigation.navigate('AcceptProposal', params)}
+    />
   );
 
   return (
-    <Screen title={t('proposals.one')} footer={answers}>
+    <Screen title={t('proposals.one')} footer={acceptButton}>
       <QueryState query={query}>
         {proposal => (
           <>
             <ProposalCard proposal={proposal} />
             <DocumentList subject={proposal} closed={!awaitsAnswer(proposal)} />
             <Notice message={t(`proposals.notes.${NOTES[proposal.status]}`)} />
+            {awaitsAnswer(proposal) && (
+              <Button
+                variant="outlined"
+                label={t('proposals.decline.action')}
+                needsNetwork
+                onPress={() => setAsking(true)}
+              />
+            )}
           </>
         )}
       </QueryState>

@@ -26,7 +26,7 @@ export const PRODUCT_LOOKS = {
   timeDeposit: {
     icon: PiggyBank,
     Art: TimeDepositArt,
-    benefits: { first: Lock, second: CalendarCheck, third: Sprout },
+    benefits: { first: Lock, second: CalendarCheck, third: PiggyBank },
   },
   creditCard: {
     icon: CreditCard,

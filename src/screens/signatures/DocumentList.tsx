@@ -54,7 +54,9 @@ const DocumentList = ({ subject: { documents, signature }, closed }: Props) => {
             key={document.id}
             {...LOOKS[stateOf(document)]}
             title={document.title}
-            subtitle={`${t(`signatures.states.${stateOf(document)}`)} · ${t('signatures.pages', { count: document.pageCount })}`}
+            subtitle={t(`signatures.states.${stateOf(document)}`, {
+              pages: t('signatures.pages', { count: document.pageCount }),
+            })}
             chevron
             needsNetwork
             onPress={() => open(document)}

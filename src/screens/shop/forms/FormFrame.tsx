@@ -32,7 +32,9 @@ const FormFrame = <Values extends FieldValues>({
       {(incomplete || !!failure) && (
         <Notice
           tone="error"
-          message={errorText(incomplete ? 'validationFailed' : failure)}
+          message={
+            incomplete ? t('products.form.incomplete') : errorText(failure)
+          }
         />
       )}
       <Button

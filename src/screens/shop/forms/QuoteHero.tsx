@@ -1,8 +1,10 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../../helper/accessibility';
 import { useDebounced } from '../../../helper/useDebounced';
 import { makeStyles, radius, space } from '../../../theme';
 import Text from '../../components/Text';
+
+const NARROW_SCREEN = 360;
 
 interface Props {
   /** A figure has no value while what was typed is outside the offer. */
@@ -13,6 +15,7 @@ interface Props {
 /** A simulator's answer on the band. Its figures are all one size, so that none outshines the TAEG. */
 const QuoteHero = ({ figures, caption }: Props) => {
   const styles = useStyles();
+  const narrow = useWindowDimensions().width < NARROW_SCREEN;
   const spoken = figures
     .flatMap(({ label, value }) => (value ? `${label} ${value}` : []))
     .join(', ');
@@ -26,7 +29,11 @@ const QuoteHero = ({ figures, caption }: Props) => {
             <Text variant="small" tone="onBand">
               {label}
             </Text>
-            <Text variant="headline" tone="onBand" style={styles.digits}>
+            <Text
+              variant={narrow ? 'title' : 'headline'}
+              tone="onBand"
+              style={styles.digits}
+            >
               {value ?? '–'}
             </Text>
           </View>
@@ -41,11 +48,11 @@ const QuoteHero = ({ figures, caption }: Props) => {
 
 export default QuoteHero;
 
-const useStyles = makeStyles(({ colours }) => ({
+const useStyles = makeStyles(({ colours, largeText }) => ({
   hero: { gap: space.sm },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  figures: { flexDirection: largeText ? 'column' : 'row', gap: space.sm },
   figure: {
-    flexGrow: 1,
+    flex: largeText ? undefined : 1,
     padding: space.md,
     borderRadius: radius.card,
     backgroundColor: colours.bandWell,
