@@ -39,6 +39,7 @@ export const words: typeof italian.words = {
     title: 'Review and authorise',
     send: 'Send {{amount}}',
     pay: 'Pay {{amount}}',
+    toCode: 'Enter the code below',
     duplicateTitle: 'You may have done this already',
     duplicate:
       'You already ordered {{amount}} to {{payee}} ({{moment}}). Go on only if you mean to pay again.',

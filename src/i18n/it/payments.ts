@@ -37,6 +37,7 @@ export const words = {
     title: 'Controlla e autorizza',
     send: 'Invia {{amount}}',
     pay: 'Paga {{amount}}',
+    toCode: 'Inserisci il codice qui sotto',
     duplicateTitle: 'Forse l’hai già fatto',
     duplicate:
       'Hai già disposto {{amount}} a {{payee}} ({{moment}}). Prosegui solo se vuoi pagare di nuovo.',

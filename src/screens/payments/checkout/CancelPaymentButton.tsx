@@ -25,7 +25,7 @@ const CancelPaymentButton = ({ operation }: { operation: Operation }) => {
   return (
     <>
       <Button
-        variant="text"
+        variant="outlined"
         icon={CalendarX}
         label={t('payments.cancel.action')}
         onPress={() => setAsking(true)}

@@ -94,6 +94,9 @@ const OutcomeScreen = ({ route, navigation }: ScreenProps<'Outcome'>) => {
               needsNetwork
             />
           )}
+          {isScheduled(operation) && (
+            <CancelPaymentButton operation={operation} />
+          )}
           <Button {...leave} variant={unpaid ? 'outlined' : 'primary'} />
         </>
       }
@@ -109,7 +112,6 @@ const OutcomeScreen = ({ route, navigation }: ScreenProps<'Outcome'>) => {
           <SaveQuickRepeatButton operation={operation} />
         </>
       )}
-      {isScheduled(operation) && <CancelPaymentButton operation={operation} />}
     </ResultScreen>
   );
 };

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { KIND_RULES } from '../../../../domain/payments/kinds';
 import type { QuickRepeat } from '../../../../domain/quickRepeat/quickRepeat';
 import { useFormat } from '../../../helper/useFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { space } from '../../../theme';
 import Amount from '../../components/Amount';
 import ListRow, { type ListRowProps } from '../../components/ListRow';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { KIND_LOOKS } from '../checkout/kindLooks';
 
@@ -22,16 +25,20 @@ const QuickRepeatRow = ({ item, ...row }: Props) => {
       title={label}
       titleLines={2}
       subtitle={payee === label ? KIND_RULES[kind].title[language] : payee}
-      trailing={<Amount cents={item.amountCents} />}
     >
-      <Text variant="caption" tone="muted">
-        {t('quickRepeat.uses', {
-          count: item.useCount,
-          day: format.relativeDay(item.lastUsedAt),
-        })}
-      </Text>
+      <Row wrap gap={space.sm} style={styles.use}>
+        <Amount cents={item.amountCents} variant="label" />
+        <Text variant="caption" tone="muted">
+          {t('quickRepeat.uses', {
+            count: item.useCount,
+            day: format.relativeDay(item.lastUsedAt),
+          })}
+        </Text>
+      </Row>
     </ListRow>
   );
 };
 
 export default QuickRepeatRow;
+
+const styles = StyleSheet.create({ use: { rowGap: 0 } });
