@@ -45,6 +45,7 @@ for (const format of ['QRCode', 'DataMatrix']) {
 }
 
 test('acceptance 8: a denied camera gives the reason, Settings and manual entry', async ({
+  bank,
   phone,
   t,
 }) => {
@@ -64,6 +65,14 @@ test('acceptance 8: a denied camera gives the reason, Settings and manual entry'
   await phone.fill({ 'MAV code': `<0${mav.code}>` });
   await expect(phone.text(mav.payee)).toBeVisible();
   await expect(phone.field('Amount')).toHaveValue(/245\.00/);
+
+  await bank.simulator.put(`/notices/${mav.code}`, {
+    ...mav,
+    amountCents: 25_000,
+  });
+  await phone.tap('Continue');
+  await expect(phone.field('Amount')).toHaveValue(/250\.00/);
+  await expect(phone.text('The amount has changed')).toBeVisible();
 });
 
 test('each other code opens its own form, or says why not', async ({

@@ -26,7 +26,13 @@ export const f24Schema = object({
   officeCode: optionalBox(codeParser(/^[A-Z\d]{3}$/, 'f24Office')),
   actCode: optionalBox(codeParser(/^\d{11}$/, 'f24Act')),
   operationCode: optionalBox(codeParser(/^[A-Z\d]{1,18}$/, 'f24OperationCode')),
-  rows: array(f24RowSchema).required().max(MAX_F24_ROWS, 'f24TooManyRows'),
+  rows: array(f24RowSchema)
+    // yup checks every row it is given, and one too many is enough to refuse.
+    .transform((rows: unknown) =>
+      Array.isArray(rows) ? rows.slice(0, MAX_F24_ROWS + 1) : rows,
+    )
+    .required()
+    .max(MAX_F24_ROWS, 'f24TooManyRows'),
 });
 export type F24 = InferType<typeof f24Schema>;
 

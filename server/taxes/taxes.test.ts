@@ -112,6 +112,7 @@ describe('F24', () => {
   });
 
   test.each([
+    [Array(19).fill(irpef), { fields: { 'payload.rows': 'f24TooManyRows' } }],
     [[], { code: 'f24TotalNotPositive' }],
     [
       [irpef, { ...irpef, debitCents: 0, creditCents: 5 }],
@@ -122,7 +123,7 @@ describe('F24', () => {
       { fields: { 'payload.rows[0].year': 'f24Year' } },
     ],
     [[null, { section: 'constructor' }, 7], { code: 'validationFailed' }],
-  ])('refuses the rows %j', async (rows, problem) => {
+  ])('refuses wrong rows, case %#', async (rows, problem) => {
     const anna = await bank.newCustomer();
     await expect(anna.pay(request(anna, rows))).rejects.toMatchObject(problem);
   });

@@ -24,7 +24,7 @@ const DebitList = ({ debits }: { debits: DirectDebit[] }) => {
               key={id}
               icon={refusal ? Ban : Check}
               iconTone={refusal ? 'warning' : 'soft'}
-              title={format.day(date)}
+              title={format.day(date, 'medium')}
               subtitle={
                 refusal ? t(`collections.debits.${refusal}`) : description
               }

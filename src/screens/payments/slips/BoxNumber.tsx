@@ -16,10 +16,10 @@ const BoxNumber = ({ number }: { number: number }) => {
 
 export default BoxNumber;
 
-const useStyles = makeStyles(({ colours }) => ({
+const useStyles = makeStyles(({ colours, largeText }) => ({
   disc: {
-    position: 'absolute',
-    top: -11,
+    // A large label can take the whole border.
+    ...(!largeText && { position: 'absolute', top: -11 }),
     right: space.sm,
     minWidth: 22,
     minHeight: 22,

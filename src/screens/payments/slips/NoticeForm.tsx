@@ -10,7 +10,8 @@ import FormField from '../../components/FormField';
 import IconButton from '../../components/IconButton';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
 import BoxNumber from './BoxNumber';
-import NoticeAnswer from './NoticeAnswer';
+import LookupWarning from './LookupWarning';
+import NoticeCard from './NoticeCard';
 import { NOTICE_PAPERS, type NoticePaper } from './noticePapers';
 import PaperCard from './PaperCard';
 import type { SlipFormProps } from './papers';
@@ -40,8 +41,8 @@ const NoticeForm = (props: SlipFormProps<NoticePaper>) => {
       : (limitError ?? formState.errors.amount?.message),
     trailing: <BoxNumber number={codeBox + 1} />,
   };
-  const answer = lookup.codes && (
-    <NoticeAnswer {...lookup} printedCents={printedCents} />
+  const answer = lookup.codes && (lookup.answer || !lookup.error) && (
+    <NoticeCard answer={lookup.answer} />
   );
 
   return (
@@ -49,6 +50,11 @@ const NoticeForm = (props: SlipFormProps<NoticePaper>) => {
       title={t(`slips.papers.${paper}.title`)}
       payment={payment}
       disabled={isBlocked || !!limitError}
+      footer={
+        !payment.failure && (
+          <LookupWarning {...lookup} printedCents={printedCents} />
+        )
+      }
       actions={
         <IconButton
           icon={ScanLine}

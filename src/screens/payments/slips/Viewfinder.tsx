@@ -5,7 +5,13 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { ScannerProps } from '../../../native/device';
 import { useDevice } from '../../../native/DeviceContext';
-import { makeStyles, radius, useTheme } from '../../../theme';
+import {
+  makeStyles,
+  radius,
+  space,
+  TOUCH_TARGET,
+  useTheme,
+} from '../../../theme';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
 import Row from '../../components/Row';
@@ -46,13 +52,7 @@ const Viewfinder = ({
           </Svg>
         </View>
       </View>
-      <Text variant="strong" align="center">
-        {t('slips.scan.aim')}
-      </Text>
-      <Text variant="small" tone="muted" align="center">
-        {t('slips.scan.reads')}
-      </Text>
-      <Row justify="center">
+      <Row justify="center" style={styles.torch}>
         <Chip
           label={t('slips.scan.torch')}
           icon={Flashlight}
@@ -61,6 +61,12 @@ const Viewfinder = ({
           onPress={() => setTorch(!torch)}
         />
       </Row>
+      <Text variant="strong" align="center">
+        {t('slips.scan.aim')}
+      </Text>
+      <Text variant="small" tone="muted" align="center">
+        {t('slips.scan.reads')}
+      </Text>
     </Card>
   );
 };
@@ -77,5 +83,6 @@ const useStyles = makeStyles(({ colours }) => ({
     borderColor: colours.accent,
     backgroundColor: colours.bandEnd,
   },
+  torch: { marginTop: -space.md - TOUCH_TARGET / 2 },
   corners: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 }));

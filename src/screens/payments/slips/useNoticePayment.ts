@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { checkedBy } from '../../../../domain/api/schemas';
 import { string } from '../../../../domain/api/yup';
+import { centsToDecimal } from '../../../../domain/money/formatMoney';
 import { parseAmount } from '../../../../domain/money/parseAmount';
 import { centsOf } from '../checkout/centsOf';
 import { usePaymentForm } from '../checkout/usePaymentForm';
@@ -55,7 +56,11 @@ export function useNoticePayment({
 
   const dueCents = lookup.answer?.notice?.amountCents ?? 0;
   useEffect(() => {
-    if (dueCents === form.getValues('dueCents')) return;
+    const shown = form.getValues();
+    if (dueCents === shown.dueCents) return;
+    // With no printed amount, a change is told against the one that was on screen.
+    if (dueCents && shown.dueCents && !shown.amount)
+      form.setValue('amount', centsToDecimal(shown.dueCents));
     form.setValue('dueCents', dueCents);
     form.clearErrors('amount');
   }, [form, dueCents]);
