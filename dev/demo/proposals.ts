@@ -5,7 +5,7 @@ import { pdfDay } from '../../server/pdf/dates';
 import { renderPdf } from '../../server/pdf/renderPdf';
 import type { Bank } from '../startBank';
 
-const ADVISER = 'Elena Marchetti';
+const ADVISER = 'Chiara Baldelli';
 
 export const DEMO_PROPOSALS = {
   fresh: {

@@ -1,8 +1,14 @@
 import { DEMO_LOGINS } from '../../dev/demo/logins';
-import { applyAndSign } from '../../dev/signAsCustomer';
-import { listApplications } from '../../domain/products/api';
-import { decideApplication } from '../../domain/products/backoffice';
+import { DEMO_OFFERS, publishOffers } from '../../dev/demo/offers';
+import { applyAndSign, openDocuments } from '../../dev/signAsCustomer';
+import { wrongProof } from '../../dev/testing/wrongProof';
+import { listApplications, saveApplication } from '../../domain/products/api';
+import {
+  decideApplication,
+  publishOffer,
+} from '../../domain/products/backoffice';
 import { PRODUCT_RULES, PRODUCTS } from '../../domain/products/products';
+import { expect } from '../fixtures';
 import { expectDrawnPdf } from '../signing';
 import { tour } from './tour';
 
@@ -83,4 +89,48 @@ tour('loan application', async ({ bank, phone, page, t, language, shot }) => {
     await shot(status);
     await phone.tap(t('common.back'));
   }
+});
+
+tour('interrupted signing', async ({ bank, phone, t, language, shot }) => {
+  const customer = await bank.newCustomer({ language });
+  const params = {
+    accountId: customer.accountId,
+    amountCents: 80_000,
+    months: 12,
+  };
+  await openDocuments(
+    customer,
+    await customer.call(saveApplication, {
+      body: { product: 'timeDeposit', params },
+    }),
+  );
+  await phone.signIn(customer);
+  await phone.tap(t('products.title'));
+  await phone.tap(t('products.timeDeposit.tagline'));
+  await phone.tap(t('products.resume'));
+  await phone.tap(t('products.application.sign'));
+  await phone.settle();
+  const { code } = wrongProof(await customer.lastSms());
+  for (let tries = 0; tries < 3; tries++) {
+    await phone.enterCode(code);
+    await phone.tap(t('signatures.sign'));
+    await phone.settle();
+  }
+  await shot('sign-cancelled');
+  await phone.tap(t('signatures.backToDocuments'));
+  await expect(phone.control(t('products.application.sign'))).toBeDisabled();
+  await phone.tap(t('common.back'));
+
+  await bank.backoffice.call(publishOffer('timeDeposit'), {
+    body: { ...DEMO_OFFERS.timeDeposit, minCents: 60_000 },
+  });
+  await phone.tap(t('products.resume'));
+  await shot('offer-changed');
+  await phone.tap(t('products.application.seeNewTerms'));
+  await expect(phone.field(t('common.amount'))).toHaveValue(/^800/);
+  await phone.tap(t('common.continue'));
+  await expect(
+    phone.text(t('signatures.stillToOpen', { count: 2 })),
+  ).toBeVisible();
+  await publishOffers(bank.backoffice);
 });

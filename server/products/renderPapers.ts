@@ -9,7 +9,8 @@ import { countPages } from '../signatures/pages';
 import { PRODUCT_HANDLERS } from './handlers';
 import type { Parties } from './papers/paper';
 
-export function renderPapers(
+/** Renders one document at a time, so that other calls get a turn in between. */
+export async function renderPapers(
   terms: ProductTerms,
   parties: Parties,
   language: Language,
@@ -19,17 +20,17 @@ export function renderPapers(
     parties,
     voiceOf(language),
   );
-  return Promise.all(
-    papers.map(async ({ title, blocks }) => {
-      const content = await renderPdf({
-        title,
-        subtitle: PRODUCT_RULES[terms.product].name[language],
-        language,
-        createdAt: parties.madeAt,
-        footer: parties.reference,
-        blocks,
-      });
-      return { title, content, pageCount: await countPages(content) };
-    }),
-  );
+  const documents = [];
+  for (const { title, blocks } of papers) {
+    const content = await renderPdf({
+      title,
+      subtitle: PRODUCT_RULES[terms.product].name[language],
+      language,
+      createdAt: parties.madeAt,
+      footer: parties.reference,
+      blocks,
+    });
+    documents.push({ title, content, pageCount: await countPages(content) });
+  }
+  return documents;
 }

@@ -94,7 +94,7 @@ test('publishing happens once for a key, and refuses a file that could not be se
       body: {
         customerId: customer.id,
         title: 'Fondi',
-        adviserName: 'Elena Marchetti',
+        adviserName: 'Chiara Baldelli',
         expiresAt: '2027-12-31',
         pdfBase64: file.toString('base64'),
         ...change,
