@@ -23,7 +23,7 @@ export class Refusal extends Error {
   }
 }
 
-interface LooseInput {
+export interface LooseInput {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
   body?: unknown;

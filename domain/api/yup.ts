@@ -19,8 +19,6 @@ setLocale({
     email: 'invalid',
     url: 'invalid',
     uuid: 'invalid',
-    datetime: 'invalid',
-    datetime_offset: 'invalid',
   },
   number: {
     min: 'tooSmall',

@@ -13,12 +13,12 @@ import { Problem } from './Problem';
 import type { FileAnswer, Route } from './route';
 import { validate } from './validate';
 
-const BODY_LIMIT = '100kb';
+const BODY_BYTES = 100_000;
 // The back office uploads PDFs and pictures.
-const BACKOFFICE_BODY_LIMIT = '10mb';
+const BACKOFFICE_BODY_BYTES = 10_000_000;
 
 function bodyParsers({ access, body, consumes }: Endpoint) {
-  const limit = access === 'backoffice' ? BACKOFFICE_BODY_LIMIT : BODY_LIMIT;
+  const limit = access === 'backoffice' ? BACKOFFICE_BODY_BYTES : BODY_BYTES;
   if (consumes) return [express.text({ limit, type: '*/xml' })];
   return body ? [express.json({ limit })] : [];
 }

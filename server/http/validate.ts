@@ -37,7 +37,8 @@ export function validate<Value>(
       disableStackTrace: true,
     });
   } catch (error) {
-    if (!ValidationError.isError(error)) throw error;
+    // yup's own transforms, such as trim, throw when an object stands where text should.
+    if (!ValidationError.isError(error)) throw new Problem('malformedRequest');
     const fields: Record<string, ErrorCode> = {};
     for (const { path, message } of error.inner) {
       const field = [root, path].filter(Boolean).join('.');
