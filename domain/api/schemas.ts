@@ -36,12 +36,24 @@ export const day = () =>
       name: 'day',
       message: 'dateInvalid',
       skipAbsent: true,
-      test: isDay }).meta({ jsonSchema: { format: 'date' } });
+      test: isDay,
+    })
+    .meta({ jsonSchema: { format: 'date' } });
 
-const TIME_WITH_ZONE = /^T(?:[01]\d|2[0-3])(?::[0-5]\d){2}(?:\.\d{1,9})?(?:Z|[+-](?:0\d|1[0-4]):[0-5]\d)$/;
+const TIME_WITH_ZONE =
+  /^T(?:[01]\d|2[0-3])(?::[0-5]\d){2}(?:\.\d{1,9})?(?:Z|[+-](?:0\d|1[0-4]):[0-5]\d)$/;
 
 export const moment = () =>
-  string().required().test({ name: 'moment', message: 'dateInvalid', skipAbsent: true, test: text => isDay(text.slice(0, 10)) && TIME_WITH_ZONE.test(text.slice(10)) }).meta({ jsonSchema: { format: 'date-time' } });
+  string()
+    .required()
+    .test({
+      name: 'moment',
+      message: 'dateInvalid',
+      skipAbsent: true,
+      test: text =>
+        isDay(text.slice(0, 10)) && TIME_WITH_ZONE.test(text.slice(10)),
+    })
+    .meta({ jsonSchema: { format: 'date-time' } });
 
 /** One line of a person's own words. */
 export const line = (maxLength: number) =>
