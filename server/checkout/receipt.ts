@@ -1,4 +1,5 @@
 import { romeDay } from '../../domain/calendar/days';
+import { numericDay } from '../../domain/calendar/numericDay';
 import { PAYEE_CHECK_NAMES } from '../../domain/checkout/payeeCheckNames';
 import { providerReferenceFacts } from '../../domain/checkout/providerReference';
 import {
@@ -11,7 +12,7 @@ import { formatMoney } from '../../domain/money/formatMoney';
 import { KIND_RULES } from '../../domain/payments/kinds';
 import { totalCents, type Operation } from '../../domain/payments/operation';
 import { inGroupsOfFour } from '../../domain/text';
-import { pdfDay, pdfMoment } from '../pdf/dates';
+import { pdfMoment } from '../pdf/dates';
 import type { PdfContent } from '../pdf/renderPdf';
 import { RECEIPT_WORDS } from './receiptWords';
 
@@ -54,7 +55,10 @@ function recordFacts(operation: Operation, language: Language) {
     ...factIf(words.authorisedAt, authorisedAt && pdfMoment(authorisedAt)),
     status === 'executed' && settledAt
       ? { label: words.executedAt, value: pdfMoment(settledAt) }
-      : { label: words.executionDate, value: pdfDay(operation.executionDate) },
+      : {
+          label: words.executionDate,
+          value: numericDay(operation.executionDate),
+        },
     ...factIf(words.returnedAt, returnedAt && pdfMoment(returnedAt)),
   ];
 }
