@@ -6,10 +6,10 @@ import { transfersKinds } from '../transfers/kinds';
 import type { KindRules } from './kindRules';
 import type { OperationKind } from './operation';
 
-export const KIND_RULES = {
+export const KIND_RULES: Record<OperationKind, KindRules> = {
   ...transfersKinds,
   ...topUpsKinds,
   ...slipsKinds,
   ...taxesKinds,
   ...collectionsKinds,
-} as unknown as Record<OperationKind, KindRules>;
+};

@@ -6,10 +6,10 @@ import { topUpsHandlers } from '../topUps/handlers';
 import { transfersHandlers } from '../transfers/handlers';
 import type { PaymentHandler } from './paymentHandler';
 
-export const HANDLERS = {
+export const HANDLERS: Record<OperationKind, PaymentHandler> = {
   ...transfersHandlers,
   ...topUpsHandlers,
   ...slipsHandlers,
   ...taxesHandlers,
   ...collectionsHandlers,
-} as unknown as Record<OperationKind, PaymentHandler>;
+};
