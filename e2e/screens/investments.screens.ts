@@ -1,5 +1,6 @@
 import { DEMO_INSTRUMENTS } from '../../dev/demo/investments/instruments';
 import { DEMO_LOGINS } from '../../dev/demo/logins';
+import { newInstrument } from '../../dev/testing/newInstrument';
 import { newInvestor } from '../../dev/testing/newInvestor';
 import { expect } from '../fixtures';
 import { tour } from './tour';
@@ -55,4 +56,22 @@ tour('orders', async ({ phone, bank, t, shot }) => {
   await shot('orders');
   await phone.tap(waterFund.name);
   await shot('order-rejected');
+});
+
+tour('one large position, offline', async ({ phone, bank, t, shot }) => {
+  const name =
+    'Fondo Internazionale per la Transizione Energetica e la Biodiversità R';
+  const fund = await newInstrument(bank, { name, price: '118.274' });
+  const customer = await bank.newCustomer();
+  await fund.giveTo(customer, '21480.125', '131.5');
+  await phone.signIn(customer);
+  await phone.tap(t('common.tabs.Investments'));
+  await phone.tap(t('investments.pension.title'));
+  await shot('no-pension');
+  await phone.tap(t('common.back'));
+  await phone.tap(t('investments.orders.invitation'));
+  await shot('no-orders');
+  await phone.tap(t('common.back'));
+  await phone.goOffline();
+  await shot('offline');
 });

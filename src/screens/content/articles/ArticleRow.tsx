@@ -1,16 +1,19 @@
 import { StyleSheet } from 'react-native';
 import type { Article } from '../../../../domain/content/article';
 import { useAppNavigation } from '../../../navigation/routes';
-import { radius } from '../../../theme';
+import { radius, useTheme } from '../../../theme';
 import ListRow from '../../components/ListRow';
 import Artwork from './Artwork';
 import { useByline } from './useByline';
 
 const ArticleRow = ({ article }: { article: Article }) => {
+  const { largeText } = useTheme();
   const navigation = useAppNavigation();
   return (
     <ListRow
-      leading={<Artwork article={article} style={styles.thumbnail} />}
+      leading={
+        !largeText && <Artwork article={article} style={styles.thumbnail} />
+      }
       title={article.title}
       subtitle={useByline(article)}
       onPress={() => navigation.push('Article', { article })}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../../../domain/content/article';
 import { useDebounced } from '../../../helper/useDebounced';
 import SearchArt from '../../../images/SearchArt';
@@ -50,9 +50,7 @@ const ArticlesScreen = ({ route, navigation }: ScreenProps<'Articles'>) => {
       data={items}
       keyExtractor={article => article.id}
       renderItem={article => (
-        <View style={styles.item}>
-          <ArticleCard article={article} />
-        </View>
+        <ArticleCard article={article} style={styles.card} />
       )}
       empty={
         <QueryState query={query}>
@@ -79,4 +77,4 @@ const ArticlesScreen = ({ route, navigation }: ScreenProps<'Articles'>) => {
 
 export default ArticlesScreen;
 
-const styles = StyleSheet.create({ item: { paddingBottom: space.md } });
+const styles = StyleSheet.create({ card: { marginBottom: space.md } });

@@ -39,7 +39,7 @@ const BranchCard = ({ branch }: { branch: Branch }) => {
   );
 
   return (
-    <Card gap={space.sm}>
+    <Card gap={space.sm} style={styles.card}>
       <Row style={styles.head}>
         <IconTile {...KIND_LOOKS[branch.kind]} />
         <View style={styles.words}>
@@ -74,6 +74,7 @@ const BranchCard = ({ branch }: { branch: Branch }) => {
 export default BranchCard;
 
 const styles = StyleSheet.create({
+  card: { marginBottom: space.md },
   head: { marginBottom: space.xs },
   words: { flex: 1 },
   actions: { columnGap: space.sm, marginBottom: -space.xs },

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   BRANCH_KINDS,
   type BranchKind,
@@ -9,7 +8,6 @@ import { matchesSearch } from '../../../../domain/matchesSearch';
 import { useLanguage } from '../../../i18n/useLanguage';
 import SearchArt from '../../../images/SearchArt';
 import { useListBranchesQuery } from '../../../store/api/content';
-import { space } from '../../../theme';
 import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/ListScreen';
 import QueryState from '../../components/QueryState';
@@ -55,11 +53,7 @@ const BranchesScreen = () => {
       }
       data={branches}
       keyExtractor={branch => branch.id}
-      renderItem={branch => (
-        <View style={styles.item}>
-          <BranchCard branch={branch} />
-        </View>
-      )}
+      renderItem={branch => <BranchCard branch={branch} />}
       empty={
         <QueryState query={query}>
           {() => (
@@ -77,5 +71,3 @@ const BranchesScreen = () => {
 };
 
 export default BranchesScreen;
-
-const styles = StyleSheet.create({ item: { paddingBottom: space.md } });
