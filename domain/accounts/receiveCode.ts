@@ -1,5 +1,6 @@
 import { centsToDecimal } from '../money/formatMoney';
 import { tidyText } from '../text';
+import { utf8Length } from '../utf8Length';
 
 export const MAX_RECEIVE_PURPOSE_LENGTH = 140;
 const MAX_NAME_LENGTH = 70;
@@ -10,11 +11,6 @@ interface Request {
   iban: string;
   amountCents?: number;
   purpose?: string;
-}
-
-function utf8Length(character: string) {
-  const code = character.codePointAt(0) ?? 0;
-  return 1 + [0x80, 0x800, 0x10000].filter(limit => code >= limit).length;
 }
 
 /** The text of an EPC069-12 QR code, or null if the purpose makes it too long. */
@@ -41,8 +37,8 @@ export function receiveCode({
     .join('\n')
     .trimEnd();
 
-  const bytes = [...text].reduce((sum, each) => sum + utf8Length(each), 0);
   const fits =
-    bytes <= MAX_CODE_BYTES && remittance.length <= MAX_RECEIVE_PURPOSE_LENGTH;
+    utf8Length(text) <= MAX_CODE_BYTES &&
+    remittance.length <= MAX_RECEIVE_PURPOSE_LENGTH;
   return fits ? text : null;
 }

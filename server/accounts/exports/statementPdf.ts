@@ -2,11 +2,11 @@ import { accountName } from '../../../domain/accounts/account';
 import { CATEGORY_NAMES } from '../../../domain/accounts/categories';
 import type { Movement } from '../../../domain/accounts/movement';
 import { picksWithinPeriod } from '../../../domain/accounts/movementFilter';
+import { numericDay } from '../../../domain/calendar/numericDay';
 import type { Language } from '../../../domain/language';
 import { formatMoney } from '../../../domain/money/formatMoney';
 import { inGroupsOfFour } from '../../../domain/text';
 import type { PdfFact, Table } from '../../pdf/blocks';
-import { pdfDay } from '../../pdf/dates';
 import { renderPdf } from '../../pdf/renderPdf';
 import type { ExportRequest } from './exportRequest';
 import type { Statement } from './readStatement';
@@ -14,8 +14,10 @@ import { WORDS } from './words';
 
 function periodOf({ filter: { from, to }, today, language }: ExportRequest) {
   // A statement vouches for no day that is still to come.
-  const end = pdfDay(to && to < today ? to : today);
-  return from ? `${pdfDay(from)} – ${end}` : `${WORDS[language].until} ${end}`;
+  const end = numericDay(to && to < today ? to : today);
+  return from
+    ? `${numericDay(from)} – ${end}`
+    : `${WORDS[language].until} ${end}`;
 }
 
 function selectionOf({ filter, language }: ExportRequest): PdfFact {
@@ -68,8 +70,8 @@ function tableOf(movements: Movement[], language: Language): Table {
       { title: words.amount, share: 5, align: 'right' },
     ],
     rows: movements.map(movement => [
-      pdfDay(movement.bookingDate),
-      pdfDay(movement.valueDate),
+      numericDay(movement.bookingDate),
+      numericDay(movement.valueDate),
       [movement.counterparty, movement.description].filter(Boolean).join(' · '),
       formatMoney(movement.amountCents, language, { signed: true }),
     ]),

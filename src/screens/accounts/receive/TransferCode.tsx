@@ -1,13 +1,28 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { encode } from 'uqr';
 import { makeStyles, radius, useTheme } from '../../../theme';
 import Balance from '../../components/Balance';
 import Text from '../../components/Text';
 
 const SIZE = 224;
-const QUIET_ZONE = 22;
+const QUIET_MODULES = 4;
+
+/** Black on white in either theme, since not every scanner reads an inverted code. */
+const Modules = ({ text }: { text: string }) => {
+  const { data, size } = encode(text, { ecc: 'M', border: QUIET_MODULES });
+  const squares = data.flatMap((row, y) =>
+    row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
+  );
+  return (
+    <Svg width={SIZE} height={SIZE} viewBox={`0 0 ${size} ${size}`}>
+      <Rect width={size} height={size} fill="white" />
+      <Path d={squares.join('')} fill="black" />
+    </Svg>
+  );
+};
 
 interface Props {
   code: string | null;
@@ -15,7 +30,6 @@ interface Props {
   amountCents?: number;
 }
 
-/** Black on white in either theme, since not every scanner reads an inverted code. */
 const TransferCode = ({ code, name, amountCents }: Props) => {
   const { t } = useTranslation();
   const { colours } = useTheme();
@@ -29,7 +43,7 @@ const TransferCode = ({ code, name, amountCents }: Props) => {
             role="img"
             aria-label={t('accounts.receive.code', { name })}
           >
-            <QRCode value={code} ecl="M" size={SIZE} quietZone={QUIET_ZONE} />
+            <Modules text={code} />
           </View>
         ) : (
           <QrCode size={64} color={colours.border} strokeWidth={1.4} />
