@@ -125,8 +125,11 @@ test('biometrics turn on, pay with no SMS, fall back to the code and turn off', 
   await phone.tap(t('common.backHome'));
 
   await phone.addFinger();
+  await phone.page.setViewportSize({ width: 320, height: 568 });
   await topUp(/20/);
   await expect(phone.text('Biometrics didn’t work')).toBeVisible();
+  await phone.tap('Enter the code we texted you');
+  await expect(phone.field('One-time code')).toBeInViewport();
   await phone.enterCode();
   await phone.tap(/^Pay €/);
   await expect(phone.text('Top-up executed')).toBeVisible();

@@ -45,6 +45,7 @@ export const words: typeof italian.words = {
       change: 'Valid for this change only',
       signIn: 'Valid for this sign-in only',
     },
+    enter: 'Enter the code we texted you',
     expired: 'The code has expired',
     askAgain: 'Ask for a new one to carry on.',
     resend: 'Send a new code',

@@ -43,6 +43,7 @@ export const words = {
       change: 'Vale solo per questa modifica',
       signIn: 'Vale solo per questo accesso',
     },
+    enter: 'Inserisci il codice ricevuto',
     expired: 'Il codice è scaduto',
     askAgain: 'Chiedine uno nuovo per continuare.',
     resend: 'Invia un nuovo codice',

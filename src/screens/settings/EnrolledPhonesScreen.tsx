@@ -60,7 +60,7 @@ const EnrolledPhonesScreen = ({
                 icon={Smartphone}
                 title={phone.name}
                 subtitle={t('settings.phones.since', {
-                  day: format.day(phone.enrolledAt),
+                  day: format.day(phone.enrolledAt, 'medium'),
                 })}
                 action={
                   <IconButton

@@ -1,8 +1,11 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { CODE_LENGTH } from '../../../../domain/auth/rules';
+import { useErrorText } from '../../../helper/useErrorText';
 import { useSecondsUntil } from '../../../hooks/useSecondsUntil';
 import Button from '../../components/Button';
+import Notice from '../../components/Notice';
 import type { Authorisation } from './useAuthorisation';
 
 interface Props {
@@ -13,7 +16,9 @@ interface Props {
 
 const AuthorisationButtons = ({ authorisation, label }: Props) => {
   const { t } = useTranslation();
-  const { biometrics, sent, code, running, busy, enabled } = authorisation;
+  const errorText = useErrorText();
+  const { biometrics, sent, code, failure, running, busy, enabled } =
+    authorisation;
   const expired = useSecondsUntil(sent?.validUntil ?? 0) === 0;
   if (authorisation.closed) return null;
 
@@ -32,6 +37,15 @@ const AuthorisationButtons = ({ authorisation, label }: Props) => {
   if (sent) {
     return (
       <>
+        {authorisation.cellsOutOfSight && !code && !expired && (
+          <Button
+            compact
+            variant="text"
+            icon={ArrowDown}
+            label={t('auth.code.enter')}
+            onPress={() => authorisation.cells.current?.focus()}
+          />
+        )}
         {biometrics && (
           <Button
             {...sign}
@@ -47,16 +61,18 @@ const AuthorisationButtons = ({ authorisation, label }: Props) => {
       </>
     );
   }
-  if (!biometrics) return <Button {...sendCode} label={label} />;
   return (
     <>
-      <Button
-        {...sendCode}
-        variant="outlined"
-        icon={MessageSquareText}
-        label={t('auth.code.useInstead')}
-      />
-      <Button {...sign} label={label} />
+      {failure && <Notice tone="error" message={errorText(failure)} />}
+      {biometrics && (
+        <Button
+          {...sendCode}
+          variant="outlined"
+          icon={MessageSquareText}
+          label={t('auth.code.useInstead')}
+        />
+      )}
+      <Button {...(biometrics ? sign : sendCode)} label={label} />
     </>
   );
 };

@@ -15,14 +15,13 @@ const AuthorisationCard = ({ authorisation, purpose }: Props) => {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { sent, failure, closed, running } = authorisation;
-  const takesCode = sent && !closed;
 
   return (
     <>
       {authorisation.biometricsFailed && !closed && (
         <Notice tone="warning" message={t('auth.biometrics.failed')} />
       )}
-      {takesCode && (
+      {sent && !closed && (
         <CodeCard authorisation={authorisation} sent={sent} purpose={purpose} />
       )}
       {!sent && running === 'sending' && (
@@ -32,7 +31,7 @@ const AuthorisationCard = ({ authorisation, purpose }: Props) => {
           <Skeleton height={54} />
         </Card>
       )}
-      {failure && !takesCode && (
+      {failure && closed && (
         <Notice tone="error" message={errorText(failure)} />
       )}
       {authorisation.unanswered && (

@@ -53,10 +53,7 @@ const CodeCard = ({ authorisation, sent, purpose }: Props) => {
       </View>
       {!expired && (
         <CodeInput
-          value={authorisation.code}
-          onChange={authorisation.typeCode}
-          onSubmit={authorisation.submitCode}
-          wrong={failure?.code === 'wrongCode' && !authorisation.code}
+          authorisation={authorisation}
           // Elsewhere the keyboard would cover what is being approved.
           autoFocus={purpose === 'signIn'}
         />

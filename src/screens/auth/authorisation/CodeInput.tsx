@@ -1,51 +1,63 @@
 import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+import { useWindowDimensions, View } from 'react-native';
+import { OtpInput } from 'react-native-otp-entry';
 import { CODE_LENGTH } from '../../../../domain/auth/rules';
 import { useReportActivity } from '../../../hooks/useReportActivity';
 import { makeStyles, radius, space } from '../../../theme';
 import { codeIn } from './codeIn';
+import type { Authorisation } from './useAuthorisation';
+
+const FOOTER_HEIGHT = 100;
 
 interface Props {
-  value: string;
-  wrong: boolean;
+  authorisation: Authorisation;
   autoFocus: boolean;
-  onChange(code: string): void;
-  onSubmit(): void;
 }
 
-const CodeInput = ({ value, wrong, autoFocus, onChange, onSubmit }: Props) => {
+const CodeInput = ({ authorisation, autoFocus }: Props) => {
+  const { cells, code, failure, setCellsOutOfSight } = authorisation;
   const { t } = useTranslation();
   const styles = useStyles();
   const reportActivity = useReportActivity();
-  const cells = useRef<OtpInputRef>(null);
-  useLayoutEffect(() => cells.current?.setValue(value), [value]);
+  const footerTop = useWindowDimensions().height - FOOTER_HEIGHT;
+  const frame = useRef<View>(null);
+  const wrong = failure?.code === 'wrongCode' && !code;
+  useLayoutEffect(() => cells.current?.setValue(code), [cells, code]);
+
+  const checkSight = () =>
+    frame.current?.measureInWindow((_x, y, _width, height) =>
+      setCellsOutOfSight(!autoFocus && y + height / 2 > footerTop),
+    );
 
   return (
-    <OtpInput
-      ref={cells}
-      numberOfDigits={CODE_LENGTH}
-      autoFocus={autoFocus}
-      hideStick
-      textProps={{ maxFontSizeMultiplier: 1.6 }}
-      // Left to itself, the library drops a pasted code that has a space in it.
-      textInputProps={{
-        'aria-label': t('auth.code.label'),
-        value,
-        maxLength: undefined,
-        onSubmitEditing: onSubmit,
-        onChangeText(text) {
-          reportActivity();
-          onChange(codeIn(text));
-        },
-      }}
-      theme={{
-        containerStyle: styles.cells,
-        pinCodeContainerStyle: wrong ? styles.wrongCell : styles.cell,
-        focusedPinCodeContainerStyle: styles.focusedCell,
-        pinCodeTextStyle: styles.digit,
-      }}
-    />
+    <View ref={frame} onLayout={checkSight}>
+      <OtpInput
+        ref={cells}
+        numberOfDigits={CODE_LENGTH}
+        autoFocus={autoFocus}
+        onFocus={() => setCellsOutOfSight(false)}
+        hideStick
+        textProps={{ maxFontSizeMultiplier: 1.6 }}
+        // Left to itself, the library drops a pasted code that has a space in it.
+        textInputProps={{
+          'aria-label': t('auth.code.label'),
+          value: code,
+          maxLength: undefined,
+          onSubmitEditing: authorisation.submitCode,
+          onChangeText(text) {
+            reportActivity();
+            authorisation.typeCode(codeIn(text));
+          },
+        }}
+        theme={{
+          containerStyle: styles.cells,
+          pinCodeContainerStyle: wrong ? styles.wrongCell : styles.cell,
+          focusedPinCodeContainerStyle: styles.focusedCell,
+          pinCodeTextStyle: styles.digit,
+        }}
+      />
+    </View>
   );
 };
 

@@ -142,6 +142,16 @@ test('an enrolled phone signs in one press, and a cancelled prompt sends no SMS'
   expect(methods()).toEqual(['biometric', 'biometric']);
 });
 
+test('a payment refused after its signature says why, and can be tried again', async () => {
+  const { confirm, onRefused } = await open({ enrolled: true });
+  const refusal = { code: 'insufficientFunds', remainingCents: 1250 };
+  confirm.mockRejectedValueOnce(refusal);
+  await press('Pay');
+  expect(onRefused).toHaveBeenCalledWith(refusal);
+  expect(screen.getByText(/12\.50/)).toBeOnTheScreen();
+  expect(button('Pay')).toBeEnabled();
+});
+
 test('a key that the phone lost falls back to the code', async () => {
   const { methods, sign } = await open({ enrolled: true });
   sign.mockResolvedValueOnce({ status: 'failed' });

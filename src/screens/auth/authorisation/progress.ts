@@ -12,6 +12,8 @@ export interface SentCode extends Challenge {
 export interface Progress {
   sent?: SentCode;
   code: string;
+  /** A long summary has pushed the code's cells below the screen. */
+  cellsOutOfSight?: boolean;
   running?: 'sending' | 'checkingCode' | 'signing';
   failure?: Failure;
   /** The proof went out and no answer came back. */

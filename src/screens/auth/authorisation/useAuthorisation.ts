@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { OtpInputRef } from 'react-native-otp-entry';
 import type {
   Challenge,
   ChallengeMethod,
@@ -45,6 +46,7 @@ export function useAuthorisation<Result>(options: Options<Result>) {
   const { t } = useTranslation();
   const online = useOnline();
   const biometrics = useBiometrics();
+  const cells = useRef<OtpInputRef>(null);
   const [progress, setProgress] = useState<Progress>(() => ({
     code: '',
     sent: sentChallenge && justSent(sentChallenge),
@@ -138,6 +140,9 @@ export function useAuthorisation<Result>(options: Options<Result>) {
     closed: !!failure && isFinal(failure),
     /** Set where biometrics can stand in for the code. */
     biometrics: sensor ? { sensor, icon: biometrics.icon } : undefined,
+    cells,
+    setCellsOutOfSight: (cellsOutOfSight: boolean) =>
+      update({ cellsOutOfSight }),
     typeCode: (typed: string) => update({ code: typed }),
     sendCode,
     signWithBiometrics: () => run('signing', sign),
