@@ -74,8 +74,8 @@ export const words: typeof italian.words = {
   form: {
     quantity: {
       fund: 'Number of units',
-      govBond: 'Nominal value in euros',
-      bankBond: 'Nominal value in euros',
+      govBond: 'Nominal value',
+      bankBond: 'Nominal value',
       bankShare: 'Number of shares',
     },
     step: {

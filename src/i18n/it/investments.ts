@@ -73,8 +73,8 @@ export const words = {
   form: {
     quantity: {
       fund: 'Numero di quote',
-      govBond: 'Valore nominale in euro',
-      bankBond: 'Valore nominale in euro',
+      govBond: 'Valore nominale',
+      bankBond: 'Valore nominale',
       bankShare: 'Numero di azioni',
     },
     step: {
