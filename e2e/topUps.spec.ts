@@ -29,7 +29,7 @@ test('acceptance 9: an executed top-up is saved to quick-repeat, and opens prefi
   await expect(phone.text('€80.00')).toBeVisible();
 
   const receipt = await phone.sharedFile(() => phone.tap('Share receipt'));
-  expect(await pdfText(receipt.content)).toMatch(/Operator’s reference WIN\d+/);
+  expect(await pdfText(receipt.content)).toMatch(/Operator’s ref\. WIN\d+/);
 
   await phone.tap('Save to quick-repeat');
   await expect(phone.control('Saved to quick-repeat')).toBeVisible();

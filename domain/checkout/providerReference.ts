@@ -2,7 +2,7 @@ import type { Language } from '../language';
 import type { Fact } from '../payments/kindRules';
 import type { Operation } from '../payments/operation';
 
-const OF_OPERATOR = { it: 'Rif. operatore', en: 'Operator’s reference' };
+const OF_OPERATOR = { it: 'Rif. operatore', en: 'Operator’s ref.' };
 const OF_OTHERS = { it: 'Codice di conferma', en: 'Confirmation code' };
 
 /** The reference that whoever took the payment gave it, if any did. */
