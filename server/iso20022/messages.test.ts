@@ -76,6 +76,17 @@ test('finds a status on the transfer or on its message, and takes no other for a
   expect(readStatusReport(pacs008())).toBeUndefined();
 });
 
+test('a message that is cut short anywhere is not read', () => {
+  for (const [xml, read] of [
+    [pacs008(), readCreditTransfer],
+    [writeStatusReport(instant, 'AG09', envelope), readStatusReport],
+    [writeStatusRequest(instant, envelope), readStatusRequest],
+  ] as const) {
+    const beginnings = [...xml].map((_character, cut) => xml.slice(0, cut));
+    expect(beginnings.filter(beginning => read(beginning))).toEqual([]);
+  }
+});
+
 describe('against the ISO 20022 schemas', () => {
   const folder = '../shared/iso20022';
   const read = (name: string) => readFileSync(`${folder}/${name}`, 'utf8');

@@ -45,7 +45,8 @@ export function readDocument<Message>(
   // ISO 20022 has no use for a document type, whose entities could grow without bound.
   if (xml.includes('<!DOCTYPE') || xml.includes('\0')) return undefined;
   try {
-    const root = valueAt(parser.parse(xml), `Document/${rootName}`);
+    // Unless told to validate, the parser accepts a document that was cut short.
+    const root = valueAt(parser.parse(xml, true), `Document/${rootName}`);
     return schema.validateSync(pick(path => valueAt(root, path)));
   } catch {
     return undefined;
