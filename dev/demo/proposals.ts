@@ -1,7 +1,7 @@
 import { addDays, romeDay, romeMoment } from '../../domain/calendar/days';
 import { formatMoney } from '../../domain/money/formatMoney';
 import { publishProposal } from '../../domain/proposals/backoffice';
-import { pdfDay } from '../../server/pdf/dates';
+import { numericDay } from '../../domain/calendar/numericDay';
 import { renderPdf } from '../../server/pdf/renderPdf';
 import type { Bank } from '../startBank';
 
@@ -52,7 +52,7 @@ function renderAdvice(advice: Advice, createdAt: Date, expiresAt: string) {
         figure: {
           label: 'Importo proposto',
           value: formatMoney(total, 'it'),
-          caption: `Valida fino al ${pdfDay(expiresAt)}`,
+          caption: `Valida fino al ${numericDay(expiresAt)}`,
         },
       },
       { heading: 'Operazioni consigliate' },

@@ -5,7 +5,7 @@ import { EMPLOYMENT_NAMES, type Means } from '../../../domain/products/fields';
 import type { Fact, Voice } from '../../../domain/products/productRules';
 import { inGroupsOfFour } from '../../../domain/text';
 import type { Block } from '../../pdf/blocks';
-import { pdfDay } from '../../pdf/dates';
+import { numericDay } from '../../../domain/calendar/numericDay';
 import {
   BANK,
   COMPLAINTS,
@@ -42,7 +42,7 @@ export const addressee = (
   { customer, reference, madeAt }: Parties,
   { say }: Voice,
 ): Block => {
-  const day = pdfDay(romeDay(madeAt));
+  const day = numericDay(romeDay(madeAt));
   return {
     note: say(
       `Documento preparato il ${day} per ${customer.fullName}, pratica ${reference}.`,
