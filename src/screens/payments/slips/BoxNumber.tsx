@@ -6,10 +6,12 @@ import Text from '../../components/Text';
 const BoxNumber = ({ number }: { number: number }) => {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.disc}>
-      <Text variant="label" tone="onAccent" maxFontSizeMultiplier={1.2}>
-        {number}
-      </Text>
+    <View aria-hidden style={styles.gutter}>
+      <View style={styles.disc}>
+        <Text variant="label" tone="onAccent" maxFontSizeMultiplier={1.2}>
+          {number}
+        </Text>
+      </View>
     </View>
   );
 };
@@ -17,10 +19,15 @@ const BoxNumber = ({ number }: { number: number }) => {
 export default BoxNumber;
 
 const useStyles = makeStyles(({ colours, largeText }) => ({
+  gutter: {
+    minWidth: space.md,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+  },
   disc: {
     // A large label can take the whole border.
-    ...(!largeText && { position: 'absolute', top: -11 }),
-    right: space.sm,
+    ...(!largeText && { position: 'absolute', top: -11, right: 0 }),
+    marginHorizontal: space.sm,
     minWidth: 22,
     minHeight: 22,
     alignItems: 'center',
