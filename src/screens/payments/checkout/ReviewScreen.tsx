@@ -1,8 +1,6 @@
 import { CommonActions } from '@react-navigation/native';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { isTransfer } from '../../../../domain/payments/limits';
 import { totalCents } from '../../../../domain/payments/operation';
 import { useFormat } from '../../../helper/useFormat';
@@ -15,15 +13,12 @@ import {
 } from '../../../store/api/payments';
 import { unseenPayment } from '../../../store/checkout';
 import { useAppDispatch } from '../../../store/hooks';
-import { space } from '../../../theme';
 import AuthorisationButtons from '../../auth/authorisation/AuthorisationButtons';
 import AuthorisationCard from '../../auth/authorisation/AuthorisationCard';
 import { useAuthorisation } from '../../auth/authorisation/useAuthorisation';
-import Button from '../../components/Button';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import ReviewCard from './ReviewCard';
-import { useCardBelowFold } from './useCardBelowFold';
 import { EAGER_POLL_MS } from './useFollowedOperation';
 
 const ReviewScreen = ({ route, navigation }: ScreenProps<'Review'>) => {
@@ -35,7 +30,6 @@ const ReviewScreen = ({ route, navigation }: ScreenProps<'Review'>) => {
   const draft = useDraft(draftName);
   const [challenge] = useChallengeOperationMutation();
   const [authorise] = useAuthoriseOperationMutation();
-  const codeCard = useCardBelowFold();
   const [inDoubt, setInDoubt] = useState(false);
   const query = useGetOperationQuery(
     { params },
@@ -81,44 +75,25 @@ const ReviewScreen = ({ route, navigation }: ScreenProps<'Review'>) => {
   }, [closed, authorised, navigation, operationId]);
 
   const footer = operation && (
-    <>
-      {codeCard.outOfSight && !!authorisation.sent && !authorisation.code && (
-        <Button
-          compact
-          variant="text"
-          icon={ArrowDown}
-          label={t('payments.review.toCode')}
-          onPress={codeCard.reveal}
-        />
+    <AuthorisationButtons
+      authorisation={authorisation}
+      label={t(
+        `payments.review.${isTransfer(operation.kind) ? 'send' : 'pay'}`,
+        {
+          amount: format.money(totalCents(operation)),
+        },
       )}
-      <AuthorisationButtons
-        authorisation={authorisation}
-        label={t(
-          `payments.review.${isTransfer(operation.kind) ? 'send' : 'pay'}`,
-          {
-            amount: format.money(totalCents(operation)),
-          },
-        )}
-      />
-    </>
+    />
   );
 
   return (
-    <Screen
-      title={t('payments.review.title')}
-      footer={footer}
-      scrollRef={codeCard.scrollRef}
-    >
+    <Screen title={t('payments.review.title')} footer={footer}>
       <QueryState query={query}>
         {data => <ReviewCard operation={data} />}
       </QueryState>
-      <View {...codeCard.cardProps} style={styles.code}>
-        <AuthorisationCard authorisation={authorisation} purpose="payment" />
-      </View>
+      <AuthorisationCard authorisation={authorisation} purpose="payment" />
     </Screen>
   );
 };
 
 export default ReviewScreen;
-
-const styles = StyleSheet.create({ code: { gap: space.md } });
