@@ -1,6 +1,4 @@
-import { formatInRome, type Day } from '../../domain/calendar/days';
-
-export const pdfDay = (day: Day) => day.split('-').reverse().join('/');
+import { formatInRome } from '../../domain/calendar/days';
 
 export const pdfMoment = (moment: string | Date) =>
   formatInRome(new Date(moment), 'dd/MM/yyyy HH:mm:ss');
