@@ -12,9 +12,7 @@ export interface Sms {
 const INBOX_SIZE = 200;
 const EVERYONE = '';
 
-export function playSms({ gateways, controls, clock }: World) {
-  const inboxes = new Map<string, Sms[]>();
-
+export function playSms({ gateways, controls, clock, inboxes }: World) {
   gateways.sms.post('/messages', (request, response) => {
     const { to, text } = request.body as Pick<Sms, 'to' | 'text'>;
     const code = /\b\d{6}\b/.exec(text)?.[0];

@@ -53,6 +53,7 @@ export async function startSimulator({
     gateways,
     controls,
     books: [],
+    inboxes: new Map(),
     bank() {
       if (!link) throw new Error('The simulator is not linked to a bank yet');
       return link;
@@ -72,6 +73,7 @@ export async function startSimulator({
   return {
     ...httpClient(http.url),
     books: world.books,
+    inboxes: world.inboxes,
     linkTo: (bank: BankLink) => void (link = bank),
     async stop() {
       const stopped = http.stop();

@@ -2,6 +2,7 @@ import type { Router } from 'express';
 import type { Clock } from '../../server/clock';
 import type { GatewayName } from '../../server/gateways/gateway';
 import type { HttpClient } from '../httpClient';
+import type { Sms } from './sms';
 
 export const GATEWAY_KEY = 'development-key-for-the-gateways';
 
@@ -26,5 +27,7 @@ export interface World {
   /** What tests and the preview's panel call, to set the scene and to look at it. */
   controls: Router;
   books: BookEntry[];
+  /** The messages that each phone number has received, newest first. */
+  inboxes: Map<string, Sms[]>;
   bank(): BankLink;
 }
