@@ -116,6 +116,7 @@ tour('interrupted signing', async ({ bank, phone, t, language, shot }) => {
     await phone.tap(t('signatures.sign'));
     await phone.settle();
   }
+  await expect(phone.text(t('signatures.cancelled'))).toBeVisible();
   await shot('sign-cancelled');
   await phone.tap(t('signatures.backToDocuments'));
   await expect(phone.control(t('products.application.sign'))).toBeDisabled();

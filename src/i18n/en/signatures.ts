@@ -26,6 +26,8 @@ export const words: typeof italian.words = {
   consent_other:
     'With the code you electronically sign these documents, exactly as you read them.',
   sign: 'Sign',
+  cancelled:
+    'Three wrong codes: for your safety, nothing was signed. To try again, reopen the documents.',
   backToDocuments: 'Back to the documents',
   signedBy: 'Signed by {{name}}, {{when}}.\nReference {{reference}}',
   shareCopy: 'Share the signed copy',

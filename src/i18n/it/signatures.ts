@@ -24,6 +24,8 @@ export const words = {
   consent_other:
     'Con il codice firmi elettronicamente questi documenti, esattamente come li hai letti.',
   sign: 'Firma',
+  cancelled:
+    'Tre codici errati: per sicurezza abbiamo annullato la firma. Per riprovare, riapri i documenti.',
   backToDocuments: 'Torna ai documenti',
   signedBy: 'Firma di {{name}}, {{when}}.\nRiferimento {{reference}}',
   shareCopy: 'Condividi la copia firmata',

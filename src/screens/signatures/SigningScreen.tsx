@@ -9,6 +9,7 @@ import { useAuthorisation } from '../auth/authorisation/useAuthorisation';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import Divider from '../components/Divider';
+import Notice from '../components/Notice';
 import Screen from '../components/Screen';
 import Text from '../components/Text';
 import Timeline from '../components/Timeline';
@@ -77,7 +78,11 @@ const SigningScreen = <Subject extends Signable>({
           {t('signatures.consent', { count: subject.documents.length })}
         </Text>
       </Card>
-      <AuthorisationCard authorisation={authorisation} purpose="signature" />
+      {authorisation.failure?.code === 'tooManyWrongCodes' ? (
+        <Notice tone="error" message={t('signatures.cancelled')} />
+      ) : (
+        <AuthorisationCard authorisation={authorisation} purpose="signature" />
+      )}
     </Screen>
   );
 };
