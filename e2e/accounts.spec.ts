@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { holdFunds } from '../dev/testing/holdFunds';
+import { createAccount } from '../domain/accounts/backoffice';
 import { expect, test } from './fixtures';
 
 test('acceptance 2: a renamed account shows its name on Home', async ({
@@ -87,6 +88,45 @@ test('Home refreshes on a pull, explains its balances and hides them', async ({
   await expect(phone.text('already off your available balance')).toBeVisible();
   await expect(page.locator('body')).not.toContainText(/€\d/);
   await expect(page.getByLabel(/\d euro/)).toHaveCount(0);
+});
+
+test('a shortcut pays from the card in view, but leaves a half-typed payment its account', async ({
+  bank,
+  phone,
+  t,
+}) => {
+  const customer = await bank.newCustomer({ balanceCents: 10_000 });
+  await bank.backoffice.call(createAccount, {
+    body: { customerId: customer.id, type: 'current' },
+  });
+  const openFrom = async (card, shortcut) => {
+    await phone
+      .control('Available balance')
+      .nth(card)
+      .evaluate(face =>
+        face.scrollIntoView({ block: 'nearest', inline: 'center' }),
+      );
+    await phone.settle();
+    await phone.tap(shortcut);
+  };
+  const from = phone.control(t('accounts.fromAccount'));
+  await phone.signIn(customer);
+
+  await openFrom(1, 'Scan');
+  await phone.tap(t('slips.scan.byHand'));
+  await phone.tap(t('slips.papers.mav.title'));
+  await expect(from).toContainText('€0.00');
+  await phone.tap('Back');
+  await openFrom(0, 'Instant');
+  await expect(from).toContainText('€100.00');
+  await phone.tap('Back');
+  await openFrom(1, 'Top up');
+  await expect(from).toContainText('€0.00');
+
+  await phone.fill({ [t('topUps.number')]: '333' });
+  await phone.open();
+  await openFrom(0, 'Top up');
+  await expect(from).toContainText('€0.00');
 });
 
 test('Receive draws an EPC code that a scanner reads', async ({

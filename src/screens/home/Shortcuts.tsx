@@ -41,8 +41,9 @@ const Shortcuts = ({ accounts, current }: Props) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { navigate } = useAppNavigation();
-  const receiving =
-    current && canPayFrom(current) ? current : accounts.find(canPayFrom);
+  const accountId = (
+    current && canPayFrom(current) ? current : accounts.find(canPayFrom)
+  )?.id;
 
   return (
     <View style={styles.shortcuts}>
@@ -50,27 +51,27 @@ const Shortcuts = ({ accounts, current }: Props) => {
         needsNetwork
         icon={Zap}
         label={t('home.shortcuts.instant')}
-        onPress={() => navigate('Transfer', { kind: 'instantTransfer' })}
+        onPress={() =>
+          navigate('Transfer', { kind: 'instantTransfer', accountId })
+        }
       />
       <Shortcut
         needsNetwork
         icon={Smartphone}
         label={t('home.shortcuts.topUp')}
-        onPress={() => navigate('TopUp', { kind: 'topUp' })}
+        onPress={() => navigate('TopUp', { kind: 'topUp', accountId })}
       />
       <Shortcut
         needsNetwork
         icon={ScanLine}
         label={t('home.shortcuts.scan')}
-        onPress={() => navigate('Scan')}
+        onPress={() => navigate('Scan', { accountId })}
       />
       <Shortcut
         icon={QrCode}
         label={t('home.shortcuts.receive')}
-        disabled={!receiving}
-        onPress={() =>
-          receiving && navigate('Receive', { accountId: receiving.id })
-        }
+        disabled={!accountId}
+        onPress={() => accountId && navigate('Receive', { accountId })}
       />
     </View>
   );

@@ -10,6 +10,8 @@ export interface Prefill {
 export interface FormParams {
   kind: OperationKind;
   prefill?: Prefill;
+  /** The account to start on, unless the prefill or a half-typed payment has its own. */
+  accountId?: string;
 }
 
 export type CheckoutParams = {

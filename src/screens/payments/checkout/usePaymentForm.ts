@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import {
   useForm,
@@ -15,7 +16,7 @@ import { useRefusedFields } from '../../../helper/useRefusedFields';
 import { useDraft } from '../../../hooks/useDraft';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { usePayableAccounts } from '../../accounts/usePayableAccounts';
-import type { Prefill } from './params';
+import type { FormParams, Prefill } from './params';
 import { useCheckout } from './useCheckout';
 import { useSingleFlight } from '../../../helper/useSingleFlight';
 
@@ -59,12 +60,18 @@ export function usePaymentForm<Values extends FieldValues>(
   const { name, schema, blank, prefill, toRequest } = options;
   const language = useLanguage();
   const typedEarlier = useDraft<FormDraft<Values>>(name);
-  const [{ draftName, opening }] = useState(() => {
+  const offered = (useRoute().params as FormParams | undefined)?.accountId;
+  const [{ draftName, opening, halfTyped }] = useState(() => {
     const kept = typedEarlier.read();
     return {
       // A prefilled form must not overwrite a payment that was left half typed.
       draftName: prefill && kept ? `${name}/prefilled` : name,
       opening: prefill ? draftFrom(prefill, options, language) : kept,
+      halfTyped:
+        !prefill &&
+        Object.entries(kept?.values ?? {}).some(
+          ([field, value]) => value !== blank[field],
+        ),
     };
   });
 
@@ -75,7 +82,11 @@ export function usePaymentForm<Values extends FieldValues>(
     defaultValues: { ...blank, ...opening?.values } as DefaultValues<Values>,
   });
   const accounts = usePayableAccounts();
-  const [accountId, setAccountId] = useState(opening?.accountId);
+  const [accountId, setAccountId] = useState(
+    halfTyped
+      ? opening?.accountId
+      : (prefill?.accountId ?? offered ?? opening?.accountId),
+  );
   const account = accounts.find(({ id }) => id === accountId) ?? accounts[0];
   const [failure, setFailure] = useState<Failure>();
   const showRefusedFields = useRefusedFields(form);

@@ -60,7 +60,9 @@ const NoticeForm = (props: SlipFormProps<NoticePaper>) => {
           icon={ScanLine}
           label={t('slips.scan.title')}
           tone="onBand"
-          onPress={() => navigation.replace('Scan')}
+          onPress={() =>
+            navigation.replace('Scan', { accountId: payment.account?.id })
+          }
         />
       }
     >

@@ -18,7 +18,7 @@ import { PAPER_FAMILIES, PAPER_KINDS } from './papers';
 import { useCameraAccess } from './useCameraAccess';
 import Viewfinder from './Viewfinder';
 
-const ScanScreen = ({ navigation }: ScreenProps<'Scan'>) => {
+const ScanScreen = ({ route, navigation }: ScreenProps<'Scan'>) => {
   const { t } = useTranslation();
   const device = useDevice();
   const { allowed, inForeground } = useCameraAccess();
@@ -35,7 +35,11 @@ const ScanScreen = ({ navigation }: ScreenProps<'Scan'>) => {
       return setProblem(payment ? 'several' : 'unrecognised');
     hasResult.current = true;
     const { kind, ...prefill } = payment;
-    navigation.replace(KIND_LOOKS[kind].form, { kind, prefill });
+    navigation.replace(KIND_LOOKS[kind].form, {
+      ...route.params,
+      kind,
+      prefill,
+    });
   }
 
   const obstacle = allowed === false ? 'denied' : broken && 'broken';
@@ -99,7 +103,11 @@ const ScanScreen = ({ navigation }: ScreenProps<'Scan'>) => {
         }))}
         value={undefined}
         onChange={paper =>
-          navigation.replace('Slip', { kind: PAPER_KINDS[paper], paper })
+          navigation.replace('Slip', {
+            ...route.params,
+            kind: PAPER_KINDS[paper],
+            paper,
+          })
         }
         onClose={() => setChoosing(false)}
       />

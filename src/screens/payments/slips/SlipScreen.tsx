@@ -19,7 +19,11 @@ const SlipScreen = ({ route: { params }, navigation }: ScreenProps<'Slip'>) => {
     prefill: params.prefill,
     onPaperChange: (chosen: Paper) => {
       if (chosen !== paper)
-        navigation.replaceParams({ kind: PAPER_KINDS[chosen], paper: chosen });
+        navigation.replaceParams({
+          kind: PAPER_KINDS[chosen],
+          paper: chosen,
+          accountId: params.accountId,
+        });
     },
   };
 

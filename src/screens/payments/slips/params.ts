@@ -2,6 +2,6 @@ import type { FormParams } from '../checkout/params';
 import type { Paper } from './papers';
 
 export type SlipsParams = {
-  Scan: undefined;
+  Scan: Pick<FormParams, 'accountId'> | undefined;
   Slip: FormParams & { paper?: Paper };
 };
