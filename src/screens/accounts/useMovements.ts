@@ -5,6 +5,7 @@ import {
   useListMovementsInfiniteQuery,
 } from '../../store/api/accounts';
 import { useAppDispatch } from '../../store/hooks';
+import { joinPages } from './joinPages';
 
 /** `filter` must keep its identity until it changes, since a change cancels the call under way. */
 export function useMovements(accountId: string, filter: MovementFilter) {
@@ -25,9 +26,6 @@ export function useMovements(accountId: string, filter: MovementFilter) {
 
   // The last results stay while the next load, but never stand in for a search that failed.
   const data = query.isError ? query.currentData : query.data;
-  const movements = useMemo(
-    () => data?.pages.flatMap(page => page.items),
-    [data],
-  );
+  const movements = useMemo(() => data && joinPages(data.pages), [data]);
   return { query, movements };
 }
