@@ -108,3 +108,16 @@ test('a slow server times out, and what was typed stays', async ({
   await phone.tap('Continue');
   await expect(phone.field('One-time code')).toBeAttached();
 });
+
+test('the code is one stop for the Tab key', async ({ bank, phone, page }) => {
+  await phone.open();
+  await tryPassword(phone, await bank.newCustomer());
+  for (const typed of ['', '407']) {
+    await phone.enterCode(typed);
+    await phone.settle();
+    await page.keyboard.press('Shift+Tab');
+    await expect(page.locator('[data-testid=otp-input]:focus')).toHaveCount(0);
+    await page.keyboard.press('Tab');
+    await expect(phone.field('One-time code')).toBeFocused();
+  }
+});

@@ -13,3 +13,14 @@ export function moveFocusTo(element: HostInstance | null) {
   if (Platform.OS === 'web') element.focus();
   else AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
 }
+
+interface BrowserElement {
+  querySelectorAll(selector: string): Iterable<{ tabIndex: number }>;
+}
+
+/** In a browser, makes Tab pass over everything in `frame` but its text field. */
+export function tabOnlyToField(frame: object | null) {
+  if (Platform.OS !== 'web' || !frame) return;
+  const stops = (frame as BrowserElement).querySelectorAll('div[tabindex]');
+  for (const stop of stops) stop.tabIndex = -1;
+}

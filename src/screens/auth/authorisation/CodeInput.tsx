@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
 import { CODE_LENGTH } from '../../../../domain/auth/rules';
+import { tabOnlyToField } from '../../../helper/accessibility';
 import { useReportActivity } from '../../../hooks/useReportActivity';
 import { makeStyles, radius, space } from '../../../theme';
 import { codeIn } from './codeIn';
@@ -37,6 +38,10 @@ const CodeInput = ({ authorisation, autoFocus }: Props) => {
         numberOfDigits={CODE_LENGTH}
         autoFocus={autoFocus}
         onFocus={() => setCellsOutOfSight(false)}
+        // The library draws a new focusable cell for each digit, and takes no props for it.
+        onTextChange={() =>
+          requestAnimationFrame(() => tabOnlyToField(frame.current))
+        }
         hideStick
         textProps={{ maxFontSizeMultiplier: 1.6 }}
         // Left to itself, the library drops a pasted code that has a space in it.
