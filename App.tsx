@@ -2,7 +2,7 @@ import AppProviders from './src/AppProviders';
 import { useSignedIn } from './src/hooks/useCustomer';
 import type { Device } from './src/native/device';
 import Navigation from './src/navigation/Navigation';
-import IdleWarning from './src/screens/auth/IdleWarning';
+import SignOutWarning from './src/screens/auth/SignOutWarning';
 import PrivacyCover from './src/screens/auth/PrivacyCover';
 import ToastHost from './src/screens/components/ToastHost';
 import CrashBoundary from './src/screens/recovery/CrashBoundary';
@@ -14,7 +14,7 @@ const App = ({ device }: { device: Device }) => (
     <CrashBoundary onCrash={device.reportError}>
       <Screens />
     </CrashBoundary>
-    <IdleWarning />
+    <SignOutWarning />
     <ToastHost />
     <PrivacyCover />
   </AppProviders>

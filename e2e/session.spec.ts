@@ -1,19 +1,11 @@
 import { changeSmsNumber } from '../domain/settings/backoffice';
 import { expect, test } from './fixtures';
 import { enrolBiometrics } from './support/enrolBiometrics';
+import { setVisibility } from './support/setVisibility';
 
 const NUMBER = '333 765 4321';
 
 const stored = page => page.evaluate(() => JSON.stringify(localStorage));
-
-const setVisibility = (page, value) =>
-  page.evaluate(state => {
-    Object.defineProperty(document, 'visibilityState', {
-      value: state,
-      configurable: true,
-    });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, value);
 
 async function openTopUp(phone, t) {
   await phone.tap(t('home.shortcuts.topUp'));

@@ -1,7 +1,8 @@
 import { signIn } from '../../domain/auth/api';
-import { CODE_LIFETIME_MS } from '../../domain/auth/rules';
+import { CODE_LIFETIME_MS, SESSION_LIMIT_MS } from '../../domain/auth/rules';
 import { setAccess } from '../../domain/settings/backoffice';
 import { enrolBiometrics } from '../support/enrolBiometrics';
+import { setVisibility } from '../support/setVisibility';
 import { tour } from './tour';
 
 tour('sign-in', async ({ phone, page, bank, t, shot }) => {
@@ -61,4 +62,35 @@ tour('inactivity', async ({ phone, page, bank, t, shot }) => {
   await shot('signed-out');
   await phone.goOffline();
   await shot('offline-unlock');
+});
+
+tour('interruptions', async ({ phone, page, bank, t, shot }) => {
+  await page.clock.install();
+  await phone.signIn(await bank.newCustomer());
+  await setVisibility(page, 'hidden');
+  await shot('cover');
+  await setVisibility(page, 'visible');
+
+  await page.evaluate(
+    ms => localStorage.setItem('vault/signedInAt', String(Date.now() - ms)),
+    SESSION_LIMIT_MS - 30_000,
+  );
+  // The crash below is provoked, so its report must not fail the tour.
+  await page.addInitScript(() => void (console.error = () => {}));
+  await phone.open();
+  await phone.text(t('auth.hourUp.title')).waitFor();
+  await page.clock.setFixedTime(await page.evaluate(() => Date.now()));
+  await shot('hour-warning');
+  await phone.tap(t('auth.hourUp.stay'));
+
+  await page.route(
+    '**/v1/accounts',
+    route => route.fulfill({ json: { items: [null] } }),
+    { times: 1 },
+  );
+  await phone.tap(t('home.allMovements'));
+  await phone.text(t('auth.recovery.heading')).waitFor();
+  await shot('recovery');
+  await phone.tap(t('auth.recovery.restart'));
+  await phone.control(t('accounts.availableBalance')).waitFor();
 });

@@ -1,27 +1,36 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
-import { IDLE_LIMIT_MS } from '../../domain/auth/rules';
+import { IDLE_LIMIT_MS, SESSION_LIMIT_MS } from '../../domain/auth/rules';
 import { MINUTE_MS } from '../../domain/calendar/days';
 import { authApi } from './api/auth';
 import { appStateChanged, selectOnline } from './reducers/connection';
 import {
-  idleWarningChanged,
-  selectIdleDeadline,
+  selectComingEnd,
   selectSignedIn,
   sessionEnded,
   sessionOpened,
+  warningChanged,
+  type ComingEnd,
 } from './reducers/session';
+import type { Services } from './services';
 import type { AppThunk, Listen } from './state';
 
-export const IDLE_WARNING_MS = 30_000;
+export const END_WARNING_MS = 30_000;
 export const KEEP_ALIVE_GAP_MS = 15_000;
 const ACTIVITY_GRAIN_MS = 1000;
 
 const activityNoted = createAction('session/activityNoted');
 
-/** Turning the phone's clock back ends the sign-in too, or it would stretch the limit. */
-export function hasIdledOut(lastActiveAt: number) {
-  const idleMs = Date.now() - lastActiveAt;
-  return idleMs >= IDLE_LIMIT_MS || idleMs < -MINUTE_MS;
+/** The nearer of a sign-in's two limits. */
+export function nextEnd(saved: Services['saved']): ComingEnd {
+  const now = Date.now();
+  const lastActiveAt = saved.lastActiveAt.read() ?? now;
+  // Turning the phone's clock back ends the sign-in too, or it would stretch the limits.
+  const idleAt =
+    now < lastActiveAt - MINUTE_MS ? now : lastActiveAt + IDLE_LIMIT_MS;
+  const expiresAt = (saved.signedInAt.read() ?? now) + SESSION_LIMIT_MS;
+  return idleAt < expiresAt
+    ? { at: idleAt, reason: 'inactivity' }
+    : { at: expiresAt, reason: 'expired' };
 }
 
 /** For real use only. Polling and refreshing never come here. */
@@ -30,15 +39,16 @@ export const noteActivity =
   (dispatch, _, { saved }) => {
     const lastActiveAt = saved.lastActiveAt.read();
     if (lastActiveAt === undefined) return;
-    if (hasIdledOut(lastActiveAt)) {
-      dispatch(sessionEnded('inactivity'));
+    const end = nextEnd(saved);
+    if (end.at <= Date.now()) {
+      dispatch(sessionEnded(end.reason));
     } else if (Math.abs(Date.now() - lastActiveAt) >= ACTIVITY_GRAIN_MS) {
       saved.lastActiveAt.write(Date.now());
       dispatch(activityNoted());
     }
   };
 
-/** Timers stop in the background, so each step is decided from the saved moment. */
+/** Timers stop in the background, so each step is decided from the saved moments. */
 export function watchIdleness(listen: Listen) {
   listen({
     matcher: isAnyOf(
@@ -53,23 +63,26 @@ export function watchIdleness(listen: Listen) {
     ) {
       cancelActiveListeners();
       const { saved } = extra;
+      const moments = [saved.signedInAt, saved.lastActiveAt];
       if (!selectSignedIn(getState())) {
-        saved.lastActiveAt.remove();
+        for (const moment of moments) moment.remove();
         return;
       }
-      const lastActiveAt = saved.lastActiveAt.read() ?? Date.now();
-      saved.lastActiveAt.write(lastActiveAt);
-      const deadline = lastActiveAt + IDLE_LIMIT_MS;
-
-      while (!hasIdledOut(lastActiveAt)) {
-        const leftMs = deadline - Date.now();
-        const warning = leftMs <= IDLE_WARNING_MS ? deadline : null;
-        if (warning !== selectIdleDeadline(getState())) {
-          dispatch(idleWarningChanged(warning));
-        }
-        await delay(warning ? leftMs : leftMs - IDLE_WARNING_MS);
+      for (const moment of moments) {
+        if (moment.read() === undefined) moment.write(Date.now());
       }
-      dispatch(sessionEnded('inactivity'));
+
+      let end = nextEnd(saved);
+      while (end.at > Date.now()) {
+        const leftMs = end.at - Date.now();
+        const warning = leftMs <= END_WARNING_MS ? end : null;
+        if (warning?.at !== selectComingEnd(getState())?.at) {
+          dispatch(warningChanged(warning));
+        }
+        await delay(warning ? leftMs : leftMs - END_WARNING_MS);
+        end = nextEnd(saved);
+      }
+      dispatch(sessionEnded(end.reason));
     },
   });
 }

@@ -13,6 +13,7 @@ export const savedState = ({
   enrolment: slot<Enrolment | null>(vault, 'enrolment'),
   /** Whose data the vault holds. Outlives a lock, but not Sign out. */
   customer: slot<Customer>(vault, 'customer'),
-  /** Present only while a sign-in is open. */
+  /** These two are present only while a sign-in is open. */
+  signedInAt: slot<number>(vault, 'signedInAt'),
   lastActiveAt: slot<number>(vault, 'lastActiveAt'),
 });

@@ -1,7 +1,7 @@
 import { signOut } from '../../domain/auth/api';
 import type { Customer } from '../../domain/customers/customer';
 import { answersRestored, api } from './api/api';
-import { hasIdledOut } from './idleWatch';
+import { nextEnd } from './idleWatch';
 import { answerShelf } from './keptAnswers';
 import { customerChanged, preferencesReceived } from './reducers/preferences';
 import { sessionEnded, sessionOpened } from './reducers/session';
@@ -22,14 +22,15 @@ export const completeSignIn =
     dispatch(sessionOpened(customer));
   };
 
-/** At start-up: carries on with the sign-in that was open, unless its five minutes ran out. */
+/** At start-up: carries on with the sign-in that was open, unless its time ran out. */
 export const resumeSession =
   (): AppThunk =>
   (dispatch, _, { saved, token }) => {
     const customer = saved.customer.read();
     const lastActiveAt = saved.lastActiveAt.read();
+    const end = nextEnd(saved);
     if (!customer || lastActiveAt === undefined) token.set(null);
-    else if (hasIdledOut(lastActiveAt)) dispatch(sessionEnded('inactivity'));
+    else if (end.at <= Date.now()) dispatch(sessionEnded(end.reason));
     else dispatch(sessionOpened(customer));
   };
 

@@ -77,6 +77,15 @@ export const words: typeof italian.words = {
     spoken: 'You’re about to be signed out. Use any control to stay.',
     stay: 'Stay signed in',
   },
+  hourUp: {
+    title: 'Your session is about to end',
+    message_one:
+      'A session lasts an hour at most. In 1 second you’ll need to sign in again.',
+    message_other:
+      'A session lasts an hour at most. In {{count}} seconds you’ll need to sign in again.',
+    spoken: 'Your session is about to end. You’ll need to sign in again.',
+    stay: 'Got it',
+  },
   recovery: {
     title: 'We’re sorry',
     heading: 'This screen stopped working',

@@ -77,6 +77,15 @@ export const words = {
       'La sessione sta per chiudersi. Attiva un comando qualsiasi per restare.',
     stay: 'Resta nell’app',
   },
+  hourUp: {
+    title: 'La sessione sta per scadere',
+    message_one:
+      'Una sessione dura al massimo un’ora. Tra 1 secondo dovrai accedere di nuovo.',
+    message_other:
+      'Una sessione dura al massimo un’ora. Tra {{count}} secondi dovrai accedere di nuovo.',
+    spoken: 'La sessione sta per scadere. Dovrai accedere di nuovo.',
+    stay: 'Ho capito',
+  },
   recovery: {
     title: 'Ci dispiace',
     heading: 'Questa schermata si è interrotta',

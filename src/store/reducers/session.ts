@@ -3,18 +3,23 @@ import type { Customer } from '../../../domain/customers/customer';
 
 export type SessionEnd = 'signedOut' | 'inactivity' | 'expired';
 
+export interface ComingEnd {
+  at: number;
+  reason: Exclude<SessionEnd, 'signedOut'>;
+}
+
 export interface SessionState {
   customer: Customer | null;
   /** Why the last sign-in ended, for Welcome to explain. */
   endedBy: SessionEnd | null;
-  /** When idleness will end this one, once that is near enough to warn of. */
-  idleDeadline: number | null;
+  /** When and why this one will end, once that is near enough to warn of. */
+  comingEnd: ComingEnd | null;
 }
 
 const initialState: SessionState = {
   customer: null,
   endedBy: null,
-  idleDeadline: null,
+  comingEnd: null,
 };
 
 export const session = createSlice({
@@ -32,27 +37,23 @@ export const session = createSlice({
     profileRefreshed(state, { payload }: PayloadAction<Customer>) {
       state.customer = payload;
     },
-    idleWarningChanged(state, { payload }: PayloadAction<number | null>) {
-      state.idleDeadline = payload;
+    warningChanged(state, { payload }: PayloadAction<ComingEnd | null>) {
+      state.comingEnd = payload;
     },
   },
   selectors: {
     selectCustomer: state => state.customer,
     selectSignedIn: state => state.customer !== null,
     selectSessionEnd: state => state.endedBy,
-    selectIdleDeadline: state => state.idleDeadline,
+    selectComingEnd: state => state.comingEnd,
   },
 });
 
-export const {
-  sessionOpened,
-  sessionEnded,
-  profileRefreshed,
-  idleWarningChanged,
-} = session.actions;
+export const { sessionOpened, sessionEnded, profileRefreshed, warningChanged } =
+  session.actions;
 export const {
   selectCustomer,
   selectSignedIn,
   selectSessionEnd,
-  selectIdleDeadline,
+  selectComingEnd,
 } = session.selectors;

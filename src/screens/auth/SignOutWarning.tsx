@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,37 +6,47 @@ import { useAnnouncement } from '../../helper/accessibility';
 import { useReportActivity } from '../../hooks/useReportActivity';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { useAppSelector } from '../../store/hooks';
-import { selectIdleDeadline } from '../../store/reducers/session';
+import { selectComingEnd, type ComingEnd } from '../../store/reducers/session';
 import { makeStyles, space } from '../../theme';
 import Button from '../components/Button';
 import Card from '../components/Card';
 import Text from '../components/Text';
 
+const WORDS = { inactivity: 'auth.idle', expired: 'auth.hourUp' } as const;
+
 // Not a modal, which iOS refuses while a sheet is open; at the top, it clears sheets and keyboards.
-const Countdown = ({ deadline }: { deadline: number }) => {
+const Countdown = ({ at, reason }: ComingEnd) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const stay = useReportActivity();
-  const count = useSecondsUntil(deadline);
-  useAnnouncement(t('auth.idle.spoken'));
+  const reportActivity = useReportActivity();
+  const count = useSecondsUntil(at);
+  const [seen, setSeen] = useState(false);
+  const words = WORDS[reason];
+  useAnnouncement(t(`${words}.spoken`));
+  if (seen) return null;
+
+  const carryOn = () => {
+    reportActivity();
+    setSeen(true);
+  };
 
   return (
     <View style={[styles.scrim, { paddingTop: top + space.lg }]}>
       <Card>
         <Text variant="title" role="alert">
-          {t('auth.idle.title')}
+          {t(`${words}.title`)}
         </Text>
-        <Text tone="muted">{t('auth.idle.message', { count })}</Text>
-        <Button label={t('auth.idle.stay')} onPress={stay} />
+        <Text tone="muted">{t(`${words}.message`, { count })}</Text>
+        <Button label={t(`${words}.stay`)} onPress={carryOn} />
       </Card>
     </View>
   );
 };
 
-const IdleWarning = () => {
-  const deadline = useAppSelector(selectIdleDeadline);
-  return deadline === null ? null : <Countdown deadline={deadline} />;
+const SignOutWarning = () => {
+  const end = useAppSelector(selectComingEnd);
+  return end && <Countdown key={end.at} {...end} />;
 };
 
 const useStyles = makeStyles(({ colours }) => ({
@@ -47,4 +58,4 @@ const useStyles = makeStyles(({ colours }) => ({
   },
 }));
 
-export default IdleWarning;
+export default SignOutWarning;
