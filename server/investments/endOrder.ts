@@ -3,12 +3,11 @@ import type { OrderReason } from '../../domain/investments/order';
 import { findCustomer } from '../customers/customers';
 import type { Queries } from '../database/database';
 import type { OrderEnding } from '../gateways/market';
+import { feeLegs } from '../ledger/feeLegs';
 import { releaseHold } from '../ledger/holds';
 import { post } from '../ledger/post';
 import { movementOf, SELECT_ORDERS, unitsOf, type OwnedOrder } from './orders';
 import { addUnits, releaseUnits, removeHeldUnits } from './positions';
-
-const FEE = { it: 'Commissione', en: 'Fee' };
 
 async function fill(tx: Queries, order: OwnedOrder, price: string, now: Date) {
   const { valueCents, accruedCents, feeCents, totalCents } = amountsAt(
@@ -33,13 +32,7 @@ async function fill(tx: Queries, order: OwnedOrder, price: string, now: Date) {
     valueDate: order.settlementDate,
     holdId: order.id,
     legs: [
-      {
-        accountId: order.accountId,
-        amountCents: -feeCents,
-        description: `${FEE[language]} · ${order.name}`,
-        category: 'fees',
-      },
-      { bankAccount: 'fees', amountCents: feeCents },
+      ...feeLegs({ ...order, feeCents, chargedFor: order.name }, language),
       { ...movementOf(order, language), amountCents: -toMarketCents },
       { bankAccount: 'market', amountCents: toMarketCents },
     ],
