@@ -1,4 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,12 +15,10 @@ import AuthorisationButtons from '../../auth/authorisation/AuthorisationButtons'
 import AuthorisationCard from '../../auth/authorisation/AuthorisationCard';
 import { useAuthorisation } from '../../auth/authorisation/useAuthorisation';
 import Balance from '../../components/Balance';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
-import { useCardBelowFold } from '../../payments/checkout/useCardBelowFold';
 import OrderAccountRow from './OrderAccountRow';
 import OrderFigures from './OrderFigures';
 import { useOrder } from './useOrder';
@@ -36,7 +33,6 @@ const OrderReviewScreen = ({
   const order = useOrder(route.params.order);
   const [challenge] = useChallengeOrderMutation();
   const [authorise] = useAuthoriseOrderMutation();
-  const codeCard = useCardBelowFold();
   const params = { id: order.id };
   const open = order.status === 'awaitingAuth';
 
@@ -66,25 +62,11 @@ const OrderReviewScreen = ({
     <Screen
       title={t('investments.review.title')}
       footer={
-        <>
-          {codeCard.outOfSight &&
-            !!authorisation.sent &&
-            !authorisation.code && (
-              <Button
-                compact
-                variant="text"
-                icon={ArrowDown}
-                label={t('payments.review.toCode')}
-                onPress={codeCard.reveal}
-              />
-            )}
-          <AuthorisationButtons
-            authorisation={authorisation}
-            label={t(`investments.review.confirm.${order.side}`)}
-          />
-        </>
+        <AuthorisationButtons
+          authorisation={authorisation}
+          label={t(`investments.review.confirm.${order.side}`)}
+        />
       }
-      scrollRef={codeCard.scrollRef}
     >
       <Card gap={space.sm}>
         <View>
@@ -109,9 +91,7 @@ const OrderReviewScreen = ({
               })}
         </Text>
       </Card>
-      <View {...codeCard.cardProps}>
-        <AuthorisationCard authorisation={authorisation} purpose="order" />
-      </View>
+      <AuthorisationCard authorisation={authorisation} purpose="order" />
     </Screen>
   );
 };
