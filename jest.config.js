@@ -21,4 +21,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
   // With an empty cache the first test also pays for transpiling React Native.
   testTimeout: 180_000,
+  // A signed-in store's five-minute timers would keep Jest waiting.
+  forceExit: true,
 };

@@ -5,7 +5,14 @@ import type { ProblemBody } from '../domain/api/problem';
 import { oneOf } from '../domain/api/schemas';
 import { boolean, number, object, type InferType } from '../domain/api/yup';
 
-const ERRORS = Object.keys(commonErrors) as (keyof typeof commonErrors)[];
+const ERRORS = [
+  'unauthenticated',
+  'notFound',
+  'validationFailed',
+  'tooManyRequests',
+  'internalError',
+  'serviceUnavailable',
+] as const;
 
 export const conditionsSchema = object({
   offline: boolean().default(false),
@@ -14,15 +21,15 @@ export const conditionsSchema = object({
 });
 export type Conditions = InferType<typeof conditionsSchema>;
 
+export const CONDITIONS_HELP = `The delay is 0 to 120000 ms, and the error is one of ${ERRORS.join(', ')}.`;
+
 /** Delays, refuses or drops the app's calls, as last set by `PUT /conditions`. */
 export function networkConditions(initial = conditionsSchema.cast({})) {
   let conditions = initial;
   return Router()
     .put('/conditions', json(), (request, response) => {
       if (!conditionsSchema.isValidSync(request.body)) {
-        response
-          .status(422)
-          .send(`delayMs is 0 to 120000; error is one of ${ERRORS.join(', ')}`);
+        response.status(422).send(CONDITIONS_HELP);
         return;
       }
       conditions = conditionsSchema.cast(request.body);

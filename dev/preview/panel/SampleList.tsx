@@ -14,11 +14,13 @@ const SampleList = ({ title, samples }: SampleGroup) => {
       {samples.map(({ label, values = {}, code }, index) => (
         <article key={index}>
           <h3>{label}</h3>
-          <div className="values">
+          <div className="sample">
             {open && code && <Barcode label={label} {...code} />}
-            {Object.entries(values).map(([name, value]) => (
-              <Copyable key={name} name={name} value={value} />
-            ))}
+            <div className="values">
+              {Object.entries(values).map(([name, value]) => (
+                <Copyable key={name} name={name} value={value} />
+              ))}
+            </div>
           </div>
         </article>
       ))}

@@ -34,6 +34,17 @@ label {
   margin-top: 8px;
 }
 
+.sample {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  column-gap: 6px;
+
+  .values {
+    flex: 1 1 180px;
+  }
+}
+
 .copyable {
   padding: 6px 10px;
   border-radius: 8px;
@@ -52,6 +63,7 @@ label {
 .barcode {
   display: grid;
   justify-items: center;
+  margin-top: 8px;
   gap: 6px;
   padding: 10px;
   border: 1px solid var(--line);
