@@ -16,6 +16,7 @@ for (const platform of PLATFORMS) {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    '--config=metro.release.config.js',
     '--entry-file=index.js',
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,
