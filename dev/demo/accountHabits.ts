@@ -36,7 +36,7 @@ export const HOUSEHOLD: Habit[] = [
   [monthly(4), 'utilities', 'Energia Comune', 'Bolletta luce e gas', -48, -96],
   [monthly(12), 'phone', 'Rete Libera', 'Fibra di casa', -24.9],
   [monthly(15), 'donations', 'Pozzi per il Sahel', 'Donazione mensile', -15],
-  [monthly(9), 'savings', 'Giulia Ferri', 'Giroconto per i viaggi', -150],
+  [monthly(9), 'savings', 'Giulia Ferri', 'Risparmio mensile', -150],
   [monthly(28), 'fees', null, 'Canone del conto', -3],
   [every(7, 1), 'groceries', 'Emporio Solidale', CARD, -28, -64],
   [every(16, 5), 'groceries', 'Forno Sant’Anna', CARD, -4, -14],
@@ -55,7 +55,7 @@ export const HOUSEHOLD: Habit[] = [
   [every(53, 20), 'health', 'Farmacia all’Università', CARD, -8, -39],
   [every(47, 24), 'cash', null, 'Prelievo allo sportello', -100],
   [
-    every(83, 8),
+    every(83, 1),
     'transfers',
     'Niccolò D’Angelo',
     'La mia parte della cena',
@@ -78,8 +78,8 @@ export const HOUSEHOLD: Habit[] = [
   ],
 ];
 
-export const TRAVEL: Habit[] = [
-  [monthly(9), 'savings', 'Giulia Ferri', 'Giroconto per i viaggi', 150],
+export const SAVINGS: Habit[] = [
+  [monthly(9), 'savings', 'Giulia Ferri', 'Risparmio mensile', 150],
   [yearly('04-25'), 'leisure', 'Rifugio Tre Larici', 'Due notti', -168],
   [
     yearly('07-19'),

@@ -1,10 +1,20 @@
-import { personaliseAccount } from '../../domain/accounts/api';
+import { listAccounts, personaliseAccount } from '../../domain/accounts/api';
 import { bookMovement, createAccount } from '../../domain/accounts/backoffice';
 import type { InputOf } from '../../domain/api/endpoint';
 import { addDays } from '../../domain/calendar/days';
-import { HOUSEHOLD, TRAVEL, yearOf } from './accountHabits';
-import type { Demo, DemoPart } from './demoPart';
+import { HOUSEHOLD, SAVINGS, yearOf } from './accountHabits';
+import type { Demo, DemoCustomer, DemoPart } from './demoPart';
 import type { DemoCustomerName } from './logins';
+
+const SAVINGS_ACCOUNT = 'Risparmi';
+
+/** Giulia invests from here, which leaves her first account to everyday life. */
+export async function savingsAccountOf(giulia: DemoCustomer) {
+  const { items } = await giulia.call(listAccounts);
+  const account = items.find(each => each.customName === SAVINGS_ACCOUNT);
+  if (!account) throw new Error('Giulia has no savings account yet');
+  return account;
+}
 
 async function open(
   { bank, customer }: Demo,
@@ -39,8 +49,8 @@ export const accounts: DemoPart = {
     await open(
       demo,
       'giulia',
-      [firstDeposit(110_000, 366), ...yearOf(TRAVEL, demo.today)],
-      { customName: 'Viaggi', colour: 'violet' },
+      [firstDeposit(110_000, 366), ...yearOf(SAVINGS, demo.today)],
+      { customName: SAVINGS_ACCOUNT, colour: 'violet' },
     );
     await open(demo, 'marco', [firstDeposit(10_000, 3)]);
     await open(demo, 'sara', []);

@@ -1,6 +1,7 @@
 import * as backoffice from '../../domain/investments/backoffice';
 import { actAsInvestor } from '../actAsInvestor';
 import type { Listing } from '../simulator/market';
+import { savingsAccountOf } from './accounts';
 import type { DemoPart } from './demoPart';
 import { DEMO_INSTRUMENTS } from './investments/instruments';
 import { pensionStatement } from './investments/pensionStatement';
@@ -51,7 +52,8 @@ export const investments: DemoPart = {
       body: pensionStatement(today),
     });
 
-    const investor = actAsInvestor(giulia, (await giulia.mainAccount()).id);
+    const savings = await savingsAccountOf(giulia);
+    const investor = actAsInvestor(giulia, savings.id);
     await investor.cancel(await investor.submit('buy', bankShare.isin, '5'));
     await investor.trade('buy', climateFund.isin, '15');
   },

@@ -2,6 +2,7 @@ import { bookMovement } from '../../domain/accounts/backoffice';
 import { addDays } from '../../domain/calendar/days';
 import { decideApplication } from '../../domain/products/backoffice';
 import { acceptWithCode, applyAndSign } from '../signAsCustomer';
+import { savingsAccountOf } from './accounts';
 import type { DemoPart } from './demoPart';
 import { publishOffers } from './offers';
 import { DEMO_PROPOSALS, propose } from './proposals';
@@ -20,8 +21,7 @@ export const products: DemoPart = {
     );
     await propose(bank, giulia.id, DEMO_PROPOSALS.fresh);
 
-    // The deposit has money of its own, so the balance that the other parts set is kept.
-    const { id: accountId } = await giulia.mainAccount();
+    const { id: accountId } = await savingsAccountOf(giulia);
     await bank.backoffice.call(bookMovement, {
       params: { id: accountId },
       body: {
