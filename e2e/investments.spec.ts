@@ -39,7 +39,7 @@ test('a customer with no investments buys a fund from the catalogue', async ({
   await expect(phone.control('Continue')).toBeDisabled();
   await phone.fill({ 'Number of units': '30,5' });
   await phone.tap('Continue');
-  await expect(phone.text(/We will hold €312.60/)).toBeVisible();
+  await expect(phone.text(/We will set aside €312.60/)).toBeVisible();
   await phone.enterCode();
   await phone.tap('Confirm purchase');
 

@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import type { Language } from '../../domain/language';
 import { english } from './en';
 import { italian } from './it';
+import { articleFormats } from './it/articles';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -19,5 +20,7 @@ export function createI18n(language: Language) {
     // React Native draws text as text, so there is no markup to escape.
     interpolation: { escapeValue: false },
   });
+  for (const { name, write } of articleFormats)
+    i18n.services.formatter?.add(name, write);
   return i18n;
 }

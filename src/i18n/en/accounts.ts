@@ -27,7 +27,7 @@ export const words: typeof italian.words = {
     empty: 'No movements in this period',
     emptyFiltered: 'Try other words, or remove a filter.',
     emptyAccount:
-      'All that comes in or goes out will show here. For your first credit, share your IBAN from Receive, on Home.',
+      'Everything that comes in or goes out will show here. To get your first payment, share your IBAN from Receive, on Home.',
     showAll: 'Show all movements',
     found_one: '1 movement found',
     found_other: '{{count}} movements found',
@@ -38,7 +38,7 @@ export const words: typeof italian.words = {
     apply: 'Show movements',
     period: 'Period',
     amount: 'Amount',
-    pendingOnly: 'Pending ones only',
+    pendingOnly: 'Pending only',
     quickPeriods: 'Quick choices',
     type: 'Type',
     direction: 'Money in or out',
@@ -70,7 +70,7 @@ export const words: typeof italian.words = {
     payee: 'Paid to',
     payer: 'Received from',
     heldNote:
-      'The amount is already off your available balance. It reaches the accounting balance when the payment completes.',
+      'The amount is already set aside from your available balance. It reaches the accounting balance when the payment completes.',
     noLongerPending:
       'This is no longer pending. If it went through you will find it among your movements; if not, the money is available again.',
     similar: 'Other movements with this name',
@@ -116,7 +116,7 @@ export const words: typeof italian.words = {
     name: 'Account name',
     colour: 'Colour',
     hide: 'Hide this account',
-    hideHint: 'Left off Home and the accounts you choose to pay from',
+    hideHint: 'Not shown on Home, or when you choose where to pay from',
     hidden: 'Hidden',
     intro:
       'Tap an account to change its name and colour, or to hide it. Only you see these choices.',

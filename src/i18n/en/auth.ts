@@ -6,7 +6,7 @@ export const words: typeof italian.words = {
     motto: 'Always know where your money goes',
     explore: 'Explore the bank as a guest',
     help: 'Need help signing in?',
-    offline: 'You’re offline. Signing in needs a connection.',
+    offline: 'You are offline. Signing in needs a connection.',
   },
   signIn: {
     title: 'Sign in',

@@ -14,6 +14,7 @@ export const words: typeof italian.words = {
   refresh: 'Refresh',
   search: 'Search',
   share: 'Share',
+  notShared: 'We could not open sharing. Try again.',
   copied: 'Copied to the clipboard',
   seeAll: 'See all',
   loading: 'Loading',

@@ -52,7 +52,6 @@ export const words: typeof italian.words = {
     related: 'On the same topic',
     shared:
       '{{title}}\n\n{{summary}}\n\nRead on in the Limpida app, customer or not.',
-    notShared: 'We could not open sharing.',
     offline: 'You are offline. You can read what you have already opened.',
     emptyTitle: 'No stories found',
     emptyMessage: 'Try another word or another topic.',

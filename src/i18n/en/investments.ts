@@ -92,7 +92,7 @@ export const words: typeof italian.words = {
   },
   figures: {
     lastPrice: 'Last price',
-    fillPrice: 'Price obtained',
+    fillPrice: 'Execution price',
     accrued: 'Accrued interest',
     estimated: { buy: 'Estimated cost', sell: 'Estimated proceeds' },
     final: { buy: 'Total debited', sell: 'Total credited' },
@@ -105,7 +105,7 @@ export const words: typeof italian.words = {
       sell: 'Sale at market · estimate',
     },
     margin:
-      'We will hold {{max}}: the estimate plus a {{margin}}% margin on the price. You will not pay more, and the rest comes back to you.',
+      'We will set aside {{max}}: the estimate plus a {{margin}}% margin on the price. You will not pay more, and the rest comes back to you.',
     saleTerms:
       'The market sets the final price, which may differ from the estimate. Proceeds are before tax.',
     confirm: { buy: 'Confirm purchase', sell: 'Confirm sale' },
@@ -136,7 +136,7 @@ export const words: typeof italian.words = {
     authorised: 'Authorised by you',
     cancelRequested: 'Cancellation requested',
     waiting: 'Waiting for the market',
-    held: 'Held on your account',
+    held: 'Amount set aside',
     cancelPending:
       'We have asked the market to cancel the order. Until it answers, the order may still be filled.',
     untouched: {

@@ -63,7 +63,7 @@ export const words: typeof italian.words = {
     schedule: 'Repayment schedule',
     numbered: 'Instalment {{number}}',
     split: 'Principal {{principal}} · Interest {{interest}}',
-    remaining: 'Debt left',
+    remaining: 'Still to repay',
     paid: 'Instalments paid',
     next: 'Next instalment',
     overdue:
@@ -92,7 +92,7 @@ export const words: typeof italian.words = {
     inProgress_one: '1 in progress',
     inProgress_other: '{{count}} in progress',
     allDecided: 'Decisions and signed agreements',
-    decided: 'Decided',
+    decided: 'Completed',
     empty: {
       title: 'No applications',
       message:
@@ -113,8 +113,8 @@ export const words: typeof italian.words = {
     review: 'Review by the bank',
     decision: 'Decision',
     note: 'From the bank',
-    nothingOwed: 'You have been charged nothing, and no money remains held.',
-    held: 'The money is held on your account. If we approve, it earns interest from the day you signed.',
+    nothingOwed: 'You have not been charged, and no money remains set aside.',
+    held: 'The money is set aside on your account. If we approve, it earns interest from the day you signed.',
   },
   discard: {
     action: 'Delete the application',

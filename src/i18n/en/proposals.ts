@@ -8,7 +8,7 @@ export const words: typeof italian.words = {
   banner_one: 'A new proposal from your adviser',
   banner_other: '{{count}} new proposals from your adviser',
   adviser: 'Adviser · {{day}}',
-  expiry: 'Expiry: {{day}}',
+  expiry: 'Valid until {{day}}',
   statuses: {
     new: 'New',
     read: 'Read',
@@ -18,7 +18,7 @@ export const words: typeof italian.words = {
   },
   notes: {
     waiting:
-      'Accepting places no order: your adviser contacts you to follow it up.',
+      'Accepting places no order: your adviser will contact you about the next steps.',
     accepted:
       'Your adviser will contact you about the next steps. Signing has placed no order.',
     declined: 'You declined this proposal. You can still read its document.',
@@ -32,7 +32,7 @@ export const words: typeof italian.words = {
     action: 'Decline',
     title: 'Decline the proposal?',
     message:
-      'Your adviser will see your answer, and you cannot accept it afterwards.',
+      'You will no longer be able to accept it. Your adviser will see your answer.',
     confirm: 'Decline the proposal',
     done: 'Proposal declined',
   },

@@ -31,7 +31,6 @@ export const words: typeof italian.words = {
   backToDocuments: 'Back to the documents',
   signedBy: 'Signed by {{name}}, {{when}}.\nReference {{reference}}',
   shareCopy: 'Share the signed copy',
-  cannotShare: 'The document could not be shared.',
 };
 
 export const errors: typeof italian.errors = {

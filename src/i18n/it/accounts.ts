@@ -15,7 +15,7 @@ export const words = {
     title: 'I tuoi due saldi',
     held: 'In elaborazione',
     differ:
-      'Il saldo contabile conta solo i movimenti già registrati. Quello disponibile toglie anche le somme riservate alle operazioni in corso: è ciò che puoi usare adesso.',
+      'Il saldo contabile comprende solo i movimenti già registrati. Quello disponibile esclude le somme accantonate per le operazioni in corso: è ciò che puoi usare adesso.',
     same: 'Ora coincidono, perché non hai operazioni in corso. Quando autorizzi un pagamento il saldo disponibile scende subito; quello contabile lo segue appena il pagamento è registrato.',
     showPending: 'Vedi le operazioni in corso',
     overdraft: 'Fido',
@@ -52,8 +52,8 @@ export const words = {
     ownPeriod: 'Oppure scegli le date',
     from: 'Dal',
     to: 'Al',
-    since: 'Dal {{from}}',
-    until: 'Fino al {{to}}',
+    since: 'A partire {{from, dal}}',
+    until: 'Fino {{to, al}}',
     min: 'Importo minimo',
     max: 'Importo massimo',
     amountHint: 'Vale per le entrate e per le uscite.',
@@ -69,7 +69,7 @@ export const words = {
     payee: 'Beneficiario',
     payer: 'Ordinante',
     heldNote:
-      'L’importo è già tolto dal saldo disponibile. Entrerà nel saldo contabile a operazione conclusa.',
+      'L’importo è già accantonato e non fa parte del saldo disponibile. Entrerà nel saldo contabile a operazione conclusa.',
     noLongerPending:
       'Questa operazione non è più in elaborazione. Se è andata a buon fine la trovi tra i movimenti; altrimenti l’importo è di nuovo disponibile.',
     similar: 'Altri movimenti con questo nome',

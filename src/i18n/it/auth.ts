@@ -15,7 +15,7 @@ export const words = {
     codeTitle: 'Conferma che sei tu',
     codeMessage: 'Inserisci le sei cifre che ti abbiamo inviato via SMS.',
     keepSecret:
-      'Non dare il codice a nessuno. Limpida non te lo chiederà mai, né al telefono né per messaggio.',
+      'Non comunicare il codice a nessuno. Limpida non te lo chiederà mai, né al telefono né per messaggio.',
     endedBy: {
       inactivity:
         'Abbiamo chiuso la sessione dopo 5 minuti di inattività. Accedi di nuovo per continuare.',

@@ -12,6 +12,7 @@ export const words = {
   refresh: 'Aggiorna',
   search: 'Cerca',
   share: 'Condividi',
+  notShared: 'Non siamo riusciti ad aprire la condivisione. Riprova.',
   copied: 'Copiato negli appunti',
   seeAll: 'Tutti',
   loading: 'Caricamento in corso',

@@ -4,7 +4,7 @@ export const words = {
     own: 'Dove lavorano i tuoi {{amount}}',
     hidden: 'Dove lavora il tuo denaro',
     example: 'Dove lavorano {{amount}} affidati a noi',
-    basis: 'In proporzione ai nostri prestiti al {{day}}',
+    basis: 'In proporzione ai nostri prestiti {{day, al}}',
     note: 'È una proporzione, non il percorso dei singoli euro: i depositi di tutti finanziano insieme ogni prestito.',
     unpublished:
       'Prestiamo i risparmi a cooperazione sociale e internazionale, ambiente, cultura, energie rinnovabili e agricoltura biologica. Le cifre compariranno qui appena pubblicate.',
@@ -50,7 +50,6 @@ export const words = {
     related: 'Sullo stesso tema',
     shared:
       '{{title}}\n\n{{summary}}\n\nContinua nell’app Limpida, anche senza essere cliente.',
-    notShared: 'Non siamo riusciti ad aprire la condivisione.',
     offline: 'Sei offline. Puoi leggere ciò che hai già aperto.',
     emptyTitle: 'Nessuna storia trovata',
     emptyMessage: 'Prova con un’altra parola o con un altro tema.',

@@ -40,7 +40,7 @@ export const words = {
       '3y': 'tre anni',
     },
     prices: 'Andamento del prezzo',
-    priceOn: 'Prezzo · {{day}}',
+    priceOn: 'Prezzo {{day, del}}',
     spoken:
       '{{label}}: da {{first}} ({{firstDay}}) a {{last}} ({{lastDay}}). Minimo {{low}}, massimo {{high}}.',
     tooShort: 'Il grafico comparirà con i prossimi valori.',
@@ -87,11 +87,11 @@ export const words = {
     sellAll: 'Vendi tutto',
     estimateHint:
       'Scrivi la quantità per vedere la stima, commissioni comprese.',
-    noAccount: 'Per dare un ordine serve un conto corrente visibile.',
+    noAccount: 'Per inviare un ordine serve un conto corrente non nascosto.',
   },
   figures: {
     lastPrice: 'Ultimo prezzo',
-    fillPrice: 'Prezzo eseguito',
+    fillPrice: 'Prezzo di esecuzione',
     accrued: 'Rateo di interessi',
     estimated: { buy: 'Spesa stimata', sell: 'Ricavo stimato' },
     final: { buy: 'Totale addebitato', sell: 'Totale accreditato' },
@@ -104,9 +104,9 @@ export const words = {
       sell: 'Vendita a mercato · stima',
     },
     margin:
-      'Blocchiamo {{max}}: la stima più un margine del {{margin}}% sul prezzo. Non spenderai di più, e il resto torna disponibile.',
+      'Accantoniamo {{max}}: la stima più un margine del {{margin}}% sul prezzo. Non spenderai di più, e il resto torna disponibile.',
     saleTerms:
-      'Il prezzo finale lo fa il mercato e può essere diverso dalla stima. Il ricavo è al lordo delle imposte.',
+      'Il prezzo finale dipende dal mercato e può essere diverso dalla stima. Il ricavo è al lordo delle imposte.',
     confirm: { buy: 'Conferma l’acquisto', sell: 'Conferma la vendita' },
   },
   orders: {
@@ -136,7 +136,7 @@ export const words = {
     authorised: 'Autorizzato da te',
     cancelRequested: 'Annullamento richiesto',
     waiting: 'In attesa del mercato',
-    held: 'Bloccati sul conto',
+    held: 'Importo accantonato',
     cancelPending:
       'Abbiamo chiesto al mercato di annullare l’ordine. Finché non risponde, potrebbe ancora essere eseguito.',
     untouched: {
@@ -161,7 +161,7 @@ export const words = {
     title: 'Fondo pensione',
     invitation: 'Risparmia oggi per domani',
     balance: 'Saldo',
-    onContributions: '{{gain}} sui versamenti',
+    onContributions: '{{gain}} sui contributi versati',
     history: 'Andamento del saldo',
     contributions: 'Contributi versati',
     sources: {

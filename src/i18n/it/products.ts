@@ -71,7 +71,7 @@ export const words = {
   deposit: {
     gross: 'Interessi lordi',
     net: 'Interessi netti',
-    summary: 'A scadenza, tolto il bollo: {{total}}',
+    summary: 'A scadenza, al netto del bollo: {{total}}',
     yield: 'Quanto rende',
     locked: 'Dalla firma alla scadenza non potrai usare questa somma.',
     maturity: 'Scadenza',
@@ -113,8 +113,8 @@ export const words = {
     decision: 'Esito',
     note: 'Messaggio della banca',
     nothingOwed:
-      'Non ti è stato addebitato nulla e nessuna somma resta prenotata.',
-    held: 'La somma è prenotata sul tuo conto. Se approviamo, gli interessi partono dal giorno della firma.',
+      'Non ti è stato addebitato nulla e nessuna somma resta accantonata.',
+    held: 'La somma è accantonata sul tuo conto. Se approviamo, gli interessi partono dal giorno della firma.',
   },
   discard: {
     action: 'Elimina la richiesta',

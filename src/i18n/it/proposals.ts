@@ -6,7 +6,7 @@ export const words = {
   banner_one: 'Una nuova proposta dal tuo consulente',
   banner_other: '{{count}} nuove proposte dal tuo consulente',
   adviser: 'Consulente · {{day}}',
-  expiry: 'Scadenza: {{day}}',
+  expiry: 'Valida fino {{day, al}}',
   statuses: {
     new: 'Nuova',
     read: 'Letta',
@@ -16,9 +16,9 @@ export const words = {
   },
   notes: {
     waiting:
-      'Accettare non dispone alcun ordine: il tuo consulente ti ricontatta per darvi seguito.',
+      'Accettando non invii alcun ordine: il tuo consulente ti ricontatterà per i prossimi passi.',
     accepted:
-      'Il tuo consulente ti ricontatterà per i prossimi passi. La firma non ha disposto alcun ordine.',
+      'Il tuo consulente ti ricontatterà per i prossimi passi. Con la firma non hai inviato alcun ordine.',
     declined:
       'Hai rifiutato questa proposta. Puoi ancora leggerne il documento.',
     expired:
@@ -30,7 +30,8 @@ export const words = {
   decline: {
     action: 'Rifiuta',
     title: 'Rifiutare la proposta?',
-    message: 'Il tuo consulente vedrà la risposta e non potrai più accettarla.',
+    message:
+      'Non potrai più accettarla. Il tuo consulente vedrà la tua risposta.',
     confirm: 'Rifiuta la proposta',
     done: 'Proposta rifiutata',
   },

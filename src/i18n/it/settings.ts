@@ -55,7 +55,7 @@ export const words = {
     next: 'Ti invieremo un codice via SMS per confermare la modifica.',
     confirmTitle: 'Conferma la nuova password',
     confirmMessage:
-      'Su questo telefono resti nell’app. Chiuderemo ogni altra sessione aperta.',
+      'La sessione resta aperta su questo telefono. Chiuderemo tutte le altre.',
     changed: 'Password cambiata',
   },
   biometrics: {
@@ -70,18 +70,18 @@ export const words = {
       generic: 'Autorizza in un attimo',
     },
     detail: 'Autorizza senza SMS',
-    noSensor: 'Prima configurala sul telefono',
+    noSensor: 'Configurala prima sul telefono',
     benefits:
       'Confermi i pagamenti senza aspettare l’SMS e consulti gli ultimi saldi anche offline. Volto e impronte non lasciano mai il telefono.',
     sharedPhone:
-      'Potrà autorizzare chiunque abbia registrato il volto o un’impronta su questo telefono. Attivala solo se lo usi soltanto tu.',
+      'Potrà autorizzare chiunque abbia registrato il volto o un’impronta su questo telefono. Attiva la biometria solo se non lo usa nessun altro.',
     sendCode: 'Ricevi il codice via SMS',
     turnOn: 'Attiva',
     turnedOn: 'Biometria attivata',
     turnedOff: 'Biometria disattivata',
   },
   phones: {
-    since: 'Abilitazione: {{day}}',
+    since: 'Abilitato {{day, il}}',
     thisPhone: 'Questo telefono',
     enrol: 'Abilita questo telefono',
     emptyTitle: 'Nessun telefono abilitato',

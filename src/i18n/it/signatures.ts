@@ -29,7 +29,6 @@ export const words = {
   backToDocuments: 'Torna ai documenti',
   signedBy: 'Firma di {{name}}, {{when}}.\nRiferimento {{reference}}',
   shareCopy: 'Condividi la copia firmata',
-  cannotShare: 'Non è stato possibile condividere il documento.',
 };
 
 export const errors = {

@@ -1,4 +1,4 @@
-import CatalogueScreen from './CatalogueScreen';
+import CatalogueScreen from './catalogue/CatalogueScreen';
 import InstrumentScreen from './instrument/InstrumentScreen';
 import OrderFormScreen from './orders/OrderFormScreen';
 import OrderReviewScreen from './orders/OrderReviewScreen';

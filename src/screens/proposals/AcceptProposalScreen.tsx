@@ -8,13 +8,12 @@ import {
 } from '../../store/api/proposals';
 import Button from '../components/Button';
 import Card from '../components/Card';
-import QueryState from '../components/QueryState';
+import LoadingScreen from '../components/LoadingScreen';
 import ResultScreen from '../components/ResultScreen';
-import Screen from '../components/Screen';
 import Text from '../components/Text';
+import TileHeading from '../components/TileHeading';
 import DocumentList from '../signatures/DocumentList';
 import SigningScreen from '../signatures/SigningScreen';
-import SubjectHeading from '../signatures/SubjectHeading';
 
 const AcceptProposalScreen = ({
   route: { params },
@@ -26,15 +25,9 @@ const AcceptProposalScreen = ({
   const [accept] = useAcceptProposalMutation();
   const title = t('proposals.signTitle');
 
-  if (!query.data) {
-    return (
-      <Screen title={title}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
-  }
+  if (!query.data) return <LoadingScreen title={title} query={query} />;
   const summary = (
-    <SubjectHeading
+    <TileHeading
       icon={FilePenLine}
       title={t('proposals.kind')}
       subtitle={query.data.adviserName}

@@ -5,12 +5,13 @@ import {
   type Proposal,
 } from '../../../domain/proposals/proposal';
 import { useFormat } from '../../helper/useFormat';
+import { space } from '../../theme';
 import Badge from '../components/Badge';
 import Card from '../components/Card';
 import Divider from '../components/Divider';
 import Row from '../components/Row';
 import Text from '../components/Text';
-import SubjectHeading from '../signatures/SubjectHeading';
+import TileHeading from '../components/TileHeading';
 
 const TONES = {
   new: 'info',
@@ -33,7 +34,7 @@ const ProposalCard = ({ proposal, onPress }: Props) => {
 
   return (
     <Card onPress={onPress}>
-      <Row wrap gap={8} justify="space-between">
+      <Row wrap gap={space.sm} justify="space-between">
         <Badge label={t(`proposals.statuses.${status}`)} tone={TONES[status]} />
         <Text variant="caption" tone="muted">
           {answeredAt
@@ -54,7 +55,7 @@ const ProposalCard = ({ proposal, onPress }: Props) => {
             </Text>
           )}
           <Divider />
-          <SubjectHeading
+          <TileHeading
             icon={UserRound}
             title={proposal.adviserName}
             subtitle={t('proposals.adviser', {

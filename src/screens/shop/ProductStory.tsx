@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import type { Offers, Product } from '../../../domain/products/products';
 import { space } from '../../theme';
 import Card from '../components/Card';
+import Facts from '../components/Facts';
 import ListRow from '../components/ListRow';
 import Notice from '../components/Notice';
 import RowGroup from '../components/RowGroup';
 import Section from '../components/Section';
 import Text from '../components/Text';
-import Facts from './Facts';
 import { BENEFITS, PRODUCT_LOOKS } from './productLooks';
 import { useOfferWords } from './useOfferWords';
 

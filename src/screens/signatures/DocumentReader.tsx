@@ -48,7 +48,7 @@ const DocumentReader = ({ document, mode, hasNext, onDone }: Props) => {
     file &&
     device
       .shareFile({ ...file, name: document.fileName })
-      .catch(() => showToast(t('signatures.cannotShare'), 'error'));
+      .catch(() => showToast(t('common.notShared'), 'error'));
 
   const footers = {
     readOnly: undefined,

@@ -45,6 +45,7 @@ const SigningScreen = <Subject extends Signable>({
     onUnknown: refetch,
     onRefused: refetch,
     codeOnly: true,
+    enabled: !subject.signature,
   });
 
   if (signed || subject.signature) return renderResult(signed ?? subject);

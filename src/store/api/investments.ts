@@ -3,7 +3,9 @@ import { api, call, pages } from './api';
 
 const investmentsApi = api.injectEndpoints({
   endpoints: build => ({
-    listInstruments: build.query(call(investments.listInstruments)),
+    listInstruments: build.query(
+      call(investments.listInstruments, { keep: true }),
+    ),
     getInstrument: build.query(call(investments.getInstrument, { keep: true })),
     listPrices: build.query(
       call(investments.listPrices, {

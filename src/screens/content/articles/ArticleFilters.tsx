@@ -24,7 +24,7 @@ const ArticleFilters = ({ filter: { kind, category }, onChange }: Props) => {
 
   return (
     <>
-      <Row wrap gap={0} style={{ columnGap: space.sm }}>
+      <Row wrap gap={space.sm} lineGap={0}>
         {ARTICLE_KINDS.map(each => (
           <Chip
             key={each}

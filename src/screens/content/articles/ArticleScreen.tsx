@@ -40,7 +40,7 @@ const ArticleScreen = ({ route }: ScreenProps<'Article'>) => {
   const share = () =>
     device
       .shareText(t('content.articles.shared', { title, summary }))
-      .catch(() => showToast(t('content.articles.notShared'), 'error'));
+      .catch(() => showToast(t('common.notShared'), 'error'));
 
   return (
     <Screen

@@ -12,9 +12,9 @@ import type { Branch } from '../../../../domain/content/branch';
 import { PALETTE, space, useTheme } from '../../../theme';
 import Card from '../../components/Card';
 import Chip from '../../components/Chip';
-import IconTile from '../../components/IconTile';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
+import TileHeading from '../../components/TileHeading';
 import { useReach } from './useReach';
 
 const KIND_LOOKS = {
@@ -40,22 +40,17 @@ const BranchCard = ({ branch }: { branch: Branch }) => {
 
   return (
     <Card gap={space.sm} style={styles.card}>
-      <Row style={styles.head}>
-        <IconTile {...KIND_LOOKS[branch.kind]} />
-        <View style={styles.words}>
-          <Text role="heading" aria-level={2} variant="strong">
-            {branch.name}
-          </Text>
-          <Text
-            variant="caption"
-            tone="muted"
-          >{`${t(`content.branches.kind.${branch.kind}`)} · ${branch.city}`}</Text>
-        </View>
-      </Row>
+      <View accessible role="heading" aria-level={2} style={styles.head}>
+        <TileHeading
+          {...KIND_LOOKS[branch.kind]}
+          title={branch.name}
+          subtitle={`${t(`content.branches.kind.${branch.kind}`)} · ${branch.city}`}
+        />
+      </View>
       {detail(MapPin, branch.address)}
       {detail(Clock, branch.hours)}
       {detail(LocateFixed, coordinates)}
-      <Row wrap gap={0} style={styles.actions}>
+      <Row wrap gap={space.sm} lineGap={0} style={styles.actions}>
         <Chip
           icon={Phone}
           label={branch.phone}
@@ -77,5 +72,5 @@ const styles = StyleSheet.create({
   card: { marginBottom: space.md },
   head: { marginBottom: space.xs },
   words: { flex: 1 },
-  actions: { columnGap: space.sm, marginBottom: -space.xs },
+  actions: { marginBottom: -space.xs },
 });

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useGetInstrumentQuery } from '../../../store/api/investments';
-import QueryState from '../../components/QueryState';
-import Screen from '../../components/Screen';
+import LoadingScreen from '../../components/LoadingScreen';
 import OrderForm from './OrderForm';
 
 const OrderFormScreen = ({ route }: ScreenProps<'OrderForm'>) => {
@@ -13,9 +12,7 @@ const OrderFormScreen = ({ route }: ScreenProps<'OrderForm'>) => {
   return instrument.data ? (
     <OrderForm instrument={instrument.data} side={side} />
   ) : (
-    <Screen title={t(`investments.side.${side}`)}>
-      <QueryState query={instrument}>{() => null}</QueryState>
-    </Screen>
+    <LoadingScreen title={t(`investments.side.${side}`)} query={instrument} />
   );
 };
 

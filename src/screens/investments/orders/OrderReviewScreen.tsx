@@ -11,6 +11,7 @@ import {
   useChallengeOrderMutation,
 } from '../../../store/api/investments';
 import { space } from '../../../theme';
+import AccountFact from '../../accounts/AccountFact';
 import AuthorisationButtons from '../../auth/authorisation/AuthorisationButtons';
 import AuthorisationCard from '../../auth/authorisation/AuthorisationCard';
 import { useAuthorisation } from '../../auth/authorisation/useAuthorisation';
@@ -19,7 +20,6 @@ import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
-import OrderAccountRow from './OrderAccountRow';
 import OrderFigures from './OrderFigures';
 import { useOrder } from './useOrder';
 
@@ -79,7 +79,10 @@ const OrderReviewScreen = ({
           </Text>
         </View>
         <Divider />
-        <OrderAccountRow order={order} />
+        <AccountFact
+          label={t(`investments.account.${order.side}`)}
+          accountId={order.accountId}
+        />
         <OrderFigures figures={order} />
         <Divider />
         <Text variant="caption" tone="muted">

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../helper/useFormat';
 import type { ScreenProps } from '../../../navigation/routes';
+import AccountFact from '../../accounts/AccountFact';
 import Amount from '../../components/Amount';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -9,7 +10,6 @@ import FactRow from '../../components/FactRow';
 import Notice from '../../components/Notice';
 import ResultScreen from '../../components/ResultScreen';
 import CancelOrderButton from './CancelOrderButton';
-import OrderAccountRow from './OrderAccountRow';
 import OrderFigures from './OrderFigures';
 import OrderTimeline from './OrderTimeline';
 import { STATUS_LOOKS } from './statusLooks';
@@ -61,7 +61,10 @@ const OrderScreen = ({ route, navigation }: ScreenProps<'Order'>) => {
             <Amount alwaysShown variant="label" cents={maxCents} />
           </FactRow>
         )}
-        <OrderAccountRow order={order} />
+        <AccountFact
+          label={t(`investments.account.${order.side}`)}
+          accountId={order.accountId}
+        />
         {filled && (
           <FactRow
             label={t('investments.figures.settlement')}

@@ -21,9 +21,10 @@ export function useOrder(seen: Order) {
   usePolling(query, order.status === 'submitted');
 
   // Positions that were read on authorising may be from just before the fill.
+  const justEnded = !!order.endedAt && !seen.endedAt;
   useEffect(() => {
-    if (order.endedAt) dispatch(moneyMoved());
-  }, [order.endedAt, dispatch]);
+    if (justEnded) dispatch(moneyMoved());
+  }, [justEnded, dispatch]);
 
   return order;
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import type { Application } from '../../../../domain/products/application';
 import { useFormat } from '../../../helper/useFormat';
+import { space } from '../../../theme';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import SubjectHeading from '../../signatures/SubjectHeading';
+import TileHeading from '../../components/TileHeading';
 import StatusBadge from './StatusBadge';
 import { useApplicationHeading } from './useApplicationHeading';
 
@@ -20,8 +21,8 @@ const ApplicationCard = ({ application, onPress, children }: Props) => {
   const { status, decidedAt, signedAt, createdAt } = application;
   return (
     <Card onPress={onPress}>
-      <SubjectHeading {...headingOf(application)} />
-      <Row wrap gap={8} justify="space-between">
+      <TileHeading {...headingOf(application)} />
+      <Row wrap gap={space.sm} justify="space-between">
         <StatusBadge status={status} />
         <Text variant="caption" tone="muted">
           {format.relativeDay(decidedAt ?? signedAt ?? createdAt, 'medium')}

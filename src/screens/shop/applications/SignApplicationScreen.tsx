@@ -5,10 +5,9 @@ import {
   useGetApplicationQuery,
   useSignApplicationMutation,
 } from '../../../store/api/products';
-import QueryState from '../../components/QueryState';
-import Screen from '../../components/Screen';
+import LoadingScreen from '../../components/LoadingScreen';
+import TileHeading from '../../components/TileHeading';
 import SigningScreen from '../../signatures/SigningScreen';
-import SubjectHeading from '../../signatures/SubjectHeading';
 import ApplicationSent from './ApplicationSent';
 import { useApplicationHeading } from './useApplicationHeading';
 
@@ -27,16 +26,14 @@ const SignApplicationScreen = ({
     <SigningScreen
       subject={application}
       title={title}
-      summary={<SubjectHeading {...headingOf(application)} />}
+      summary={<TileHeading {...headingOf(application)} />}
       requestChallenge={() => challenge({ params }).unwrap()}
       confirm={body => sign({ params, body }).unwrap()}
       refetch={query.refetch}
       renderResult={signed => <ApplicationSent application={signed} />}
     />
   ) : (
-    <Screen title={title}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
+    <LoadingScreen title={title} query={query} />
   );
 };
 

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { Application } from '../../../../domain/products/application';
 import { PRODUCT_RULES } from '../../../../domain/products/products';
-import { useListAccountsQuery } from '../../../store/api/accounts';
-import { useAccountName } from '../../accounts/useAccountName';
+import { useFormat } from '../../../helper/useFormat';
+import AccountFact from '../../accounts/AccountFact';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import FactRow from '../../components/FactRow';
+import Facts from '../../components/Facts';
 import Section from '../../components/Section';
-import Facts from '../Facts';
 import { useVoice } from '../useVoice';
 
 interface Props {
@@ -18,11 +18,10 @@ interface Props {
 const TermsSection = ({ application, onChange }: Props) => {
   const { t } = useTranslation();
   const voice = useVoice();
-  const nameOf = useAccountName();
-  const { product, params, reference } = application;
-  const linked = useListAccountsQuery().data?.items.find(
-    ({ id }) => 'accountId' in params && id === params.accountId,
-  );
+  const { privateMoney } = useFormat();
+  const { product, params, reference, signature } = application;
+  // Once signed, the figures are the customer's own money, which the eye hides.
+  const money = signature ? privateMoney : voice.money;
 
   return (
     <Section
@@ -36,14 +35,17 @@ const TermsSection = ({ application, onChange }: Props) => {
       }
     >
       <Card>
-        <Facts facts={PRODUCT_RULES[product].keyFacts(application, voice)} />
+        <Facts
+          facts={PRODUCT_RULES[product].keyFacts(application, {
+            ...voice,
+            money,
+          })}
+        />
         <Divider />
-        {linked && (
-          <FactRow
-            label={t('products.form.linkedAccount')}
-            value={nameOf(linked)}
-          />
-        )}
+        <AccountFact
+          label={t('products.form.linkedAccount')}
+          accountId={'accountId' in params ? params.accountId : undefined}
+        />
         <FactRow label={t('common.reference')} value={reference} />
       </Card>
     </Section>

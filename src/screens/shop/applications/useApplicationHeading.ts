@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import type { Application } from '../../../../domain/products/application';
 import { PLAN_NAMES } from '../../../../domain/products/currentAccount';
-import {
-  PRODUCT_RULES,
-  type ProductTerms,
-} from '../../../../domain/products/products';
+import { PRODUCT_RULES } from '../../../../domain/products/products';
 import { useFormat } from '../../../helper/useFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { PRODUCT_LOOKS } from '../productLooks';
@@ -11,10 +9,11 @@ import { PRODUCT_LOOKS } from '../productLooks';
 /** Names an application by its product and its main terms. */
 export function useApplicationHeading() {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const format = useFormat();
   const language = useLanguage();
 
-  const summarise = ({ product, params }: ProductTerms) => {
+  const summarise = ({ product, params, signature }: Application) => {
+    const money = signature ? format.privateMoney : format.money;
     switch (product) {
       case 'currentAccount':
         return t('products.planNamed', {
@@ -32,9 +31,9 @@ export function useApplicationHeading() {
     }
   };
 
-  return (terms: ProductTerms) => ({
-    icon: PRODUCT_LOOKS[terms.product].icon,
-    title: PRODUCT_RULES[terms.product].name[language],
-    subtitle: summarise(terms),
+  return (application: Application) => ({
+    icon: PRODUCT_LOOKS[application.product].icon,
+    title: PRODUCT_RULES[application.product].name[language],
+    subtitle: summarise(application),
   });
 }

@@ -9,12 +9,12 @@ import {
 } from '../../../../domain/products/currentAccount';
 import { useFormat } from '../../../helper/useFormat';
 import Card from '../../components/Card';
+import Facts from '../../components/Facts';
+import FormChoiceGrid from '../../components/FormChoiceGrid';
 import FormField from '../../components/FormField';
 import FormSelectField from '../../components/FormSelectField';
 import Section from '../../components/Section';
-import Facts from '../Facts';
 import { useVoice } from '../useVoice';
-import Choices from './Choices';
 import FormFrame from './FormFrame';
 import { useApplicationForm, type FormProps } from './useApplicationForm';
 
@@ -39,7 +39,8 @@ const AccountForm = ({ conditions, saved }: FormProps<'currentAccount'>) => {
   return (
     <FormFrame application={application}>
       <Card>
-        <Choices
+        <FormChoiceGrid
+          control={control}
           name="plan"
           label={t('products.form.plan')}
           columns={2}

@@ -7,13 +7,14 @@ import {
 } from '../../../../domain/products/creditCard';
 import { useFormat } from '../../../helper/useFormat';
 import { useCustomer } from '../../../hooks/useCustomer';
+import { space } from '../../../theme';
 import Card from '../../components/Card';
+import Facts from '../../components/Facts';
+import FormChoiceGrid from '../../components/FormChoiceGrid';
 import FormField from '../../components/FormField';
 import { centsOf } from '../../payments/checkout/centsOf';
-import Facts from '../Facts';
 import { useVoice } from '../useVoice';
 import CardPreview from './CardPreview';
-import Choices from './Choices';
 import FormFrame from './FormFrame';
 import { typedMeans, typedMeansFields } from './means';
 import MeansFields from './MeansFields';
@@ -53,7 +54,7 @@ const CardForm = ({ conditions, saved }: FormProps<'creditCard'>) => {
 
   return (
     <FormFrame application={application}>
-      <Card gap={16}>
+      <Card gap={space.lg}>
         <CardPreview name={embossed(terms.params.nameOnCard)} />
         <FormField
           control={control}
@@ -64,7 +65,8 @@ const CardForm = ({ conditions, saved }: FormProps<'creditCard'>) => {
           autoComplete="name"
           autoCorrect={false}
         />
-        <Choices
+        <FormChoiceGrid
+          control={control}
           name="limitCents"
           label={t('products.form.limit')}
           options={conditions.limits.map(({ limitCents }) => ({

@@ -8,13 +8,14 @@ import {
   timeDeposit,
   yieldFacts,
 } from '../../../../domain/products/timeDeposit';
+import { space } from '../../../theme';
 import Card from '../../components/Card';
+import Facts from '../../components/Facts';
+import FormChoiceGrid from '../../components/FormChoiceGrid';
 import Notice from '../../components/Notice';
 import Section from '../../components/Section';
-import Facts from '../Facts';
 import { useVoice } from '../useVoice';
 import AmountSlider from './AmountSlider';
-import Choices from './Choices';
 import FormFrame from './FormFrame';
 import LinkedAccountField from './LinkedAccountField';
 import QuoteHero from './QuoteHero';
@@ -73,9 +74,10 @@ const DepositForm = ({ conditions, saved }: FormProps<'timeDeposit'>) => {
 
   return (
     <FormFrame application={application} hero={hero}>
-      <Card gap={16}>
+      <Card gap={space.lg}>
         <AmountSlider range={conditions} />
-        <Choices
+        <FormChoiceGrid
+          control={application.form.control}
           name="months"
           label={t('products.form.term')}
           columns={2}

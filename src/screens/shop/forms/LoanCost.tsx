@@ -1,16 +1,14 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { LoanQuote } from '../../../../domain/products/loanQuote';
 import { useFormat } from '../../../helper/useFormat';
-import { PALETTE, space } from '../../../theme';
+import { PALETTE } from '../../../theme';
+import Breakdown from '../../components/Breakdown';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
-import Dot from '../../components/Dot';
 import FactRow from '../../components/FactRow';
-import Row from '../../components/Row';
 import Section from '../../components/Section';
 import Sheet from '../../components/Sheet';
 import ScheduleTable from './ScheduleTable';
@@ -29,30 +27,14 @@ const LoanCost = ({ quote }: { quote: LoanQuote }) => {
   return (
     <Section title={t('products.loan.cost')}>
       <Card>
-        <Row gap={2} aria-hidden>
-          {PARTS.filter(([part]) => quote[part] > 0).map(
-            ([part, , backgroundColor]) => (
-              <View
-                key={part}
-                style={[
-                  styles.share,
-                  { flexGrow: quote[part], backgroundColor },
-                ]}
-              />
-            ),
-          )}
-        </Row>
-        {PARTS.map(([part, word, colour]) => (
-          <Row key={part} gap={space.sm}>
-            <Dot colour={colour} />
-            <View style={styles.fact}>
-              <FactRow
-                label={t(`products.loan.${word}`)}
-                value={money(quote[part])}
-              />
-            </View>
-          </Row>
-        ))}
+        <Breakdown
+          alwaysShown
+          parts={PARTS.map(([part, word, colour]) => ({
+            label: t(`products.loan.${word}`),
+            cents: quote[part],
+            colour,
+          }))}
+        />
         <Divider />
         <FactRow
           label={t('products.loan.totalDue')}
@@ -78,8 +60,3 @@ const LoanCost = ({ quote }: { quote: LoanQuote }) => {
 };
 
 export default LoanCost;
-
-const styles = StyleSheet.create({
-  share: { height: 12, minWidth: 6, borderRadius: 4 },
-  fact: { flex: 1 },
-});

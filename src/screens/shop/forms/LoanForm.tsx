@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PURPOSE_NAMES } from '../../../../domain/products/personalLoan';
+import { space } from '../../../theme';
 import Card from '../../components/Card';
+import FormChoiceGrid from '../../components/FormChoiceGrid';
 import FormField from '../../components/FormField';
 import Slider from '../../components/Slider';
 import { useVoice } from '../useVoice';
 import AmountSlider from './AmountSlider';
-import Choices from './Choices';
 import FormFrame from './FormFrame';
 import LoanCost from './LoanCost';
 import MeansFields from './MeansFields';
@@ -45,7 +46,7 @@ const LoanForm = (props: FormProps<'personalLoan'>) => {
 
   return (
     <FormFrame application={application} hero={hero}>
-      <Card gap={16}>
+      <Card gap={space.lg}>
         <AmountSlider range={conditions} />
         <View>
           <FormField
@@ -70,7 +71,8 @@ const LoanForm = (props: FormProps<'personalLoan'>) => {
             }
           />
         </View>
-        <Choices
+        <FormChoiceGrid
+          control={control}
           name="purpose"
           label={t('products.form.purpose')}
           columns={2}

@@ -1,18 +1,20 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import IconTile from '../components/IconTile';
-import Row from '../components/Row';
-import Text from '../components/Text';
+import IconTile from './IconTile';
+import Row from './Row';
+import Text from './Text';
 
 interface Props {
   icon: LucideIcon;
+  colour?: string;
   title: string;
   subtitle: string;
 }
 
-const SubjectHeading = ({ icon, title, subtitle }: Props) => (
+/** Says, beside an icon, what a card is about. */
+const TileHeading = ({ title, subtitle, ...tile }: Props) => (
   <Row>
-    <IconTile icon={icon} />
+    <IconTile {...tile} />
     <View style={styles.words}>
       <Text variant="strong">{title}</Text>
       <Text variant="caption" tone="muted">
@@ -22,6 +24,6 @@ const SubjectHeading = ({ icon, title, subtitle }: Props) => (
   </Row>
 );
 
-export default SubjectHeading;
+export default TileHeading;
 
 const styles = StyleSheet.create({ words: { flex: 1 } });
