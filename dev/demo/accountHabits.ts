@@ -26,7 +26,7 @@ const every =
   (_day, daysAgo) =>
     daysAgo % days === last;
 
-const CARD = 'Pagamento con carta';
+export const CARD = 'Pagamento con carta';
 const EMPLOYER = 'Cooperativa Il Ponte';
 
 export const HOUSEHOLD: Habit[] = [
@@ -55,7 +55,7 @@ export const HOUSEHOLD: Habit[] = [
   [every(53, 20), 'health', 'Farmacia all’Università', CARD, -8, -39],
   [every(47, 24), 'cash', null, 'Prelievo allo sportello', -100],
   [
-    every(83, 1),
+    every(83, 41),
     'transfers',
     'Niccolò D’Angelo',
     'La mia parte della cena',

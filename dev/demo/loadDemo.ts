@@ -3,6 +3,7 @@ import { romeDay } from '../../domain/calendar/days';
 import { actAsCustomer } from '../actAsCustomer';
 import type { Bank } from '../startBank';
 import { accounts } from './accounts';
+import { accountsToday } from './accountsToday';
 import { bills } from './bills';
 import { content } from './content';
 import { customers } from './customers';
@@ -13,15 +14,17 @@ import { products } from './products';
 import { topUps } from './topUps';
 import { transfers } from './transfers';
 
+// The bank dates every payment today, so Home shows those of the last parts.
 const PARTS = {
   customers,
   accounts,
-  transfers,
-  topUps,
-  bills,
+  content,
   investments,
   products,
-  content,
+  bills,
+  topUps,
+  transfers,
+  accountsToday,
 };
 
 async function signInAs(

@@ -26,7 +26,7 @@ export const products: DemoPart = {
       params: { id: accountId },
       body: {
         amountCents: DEPOSIT_CENTS,
-        description: 'Rimborso obbligazione a scadenza',
+        description: 'Rimborso titoli',
         category: 'savings',
         bookingDate: addDays(today, -4),
       },

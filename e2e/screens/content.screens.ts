@@ -40,7 +40,12 @@ tour('guest', async ({ phone, bank, t, shot }) => {
   await shot('service-notice');
   await bank.backoffice.call(withdrawServiceNotice, { params });
 
+  await phone.setConditions({ error: 'internalError' });
   await phone.tap(t('auth.welcome.explore'));
+  await shot('guest-failed');
+  await phone.setConditions({});
+  await phone.tap(t('common.retry'));
+  await expect(phone.text(t('content.projects'))).toBeVisible();
   await shot('guest');
   await phone.tap(t('content.contacts.invitation'));
   await shot('contacts');

@@ -25,15 +25,20 @@ tour('portfolio', async ({ phone, t, shot }) => {
 tour('orders', async ({ phone, bank, t, shot }) => {
   const customer = await newInvestor(bank, { balanceCents: 800_000 });
   await customer.trade('buy', waterFund.isin, '20');
-  await customer.submit('buy', bankShare.isin, '10');
+  await bank.simulator.put(`/market/${bankShare.isin}`, { outcome: 'wait' });
+  const waiting = await customer.submit('buy', bankShare.isin, '10');
   await phone.signIn(customer);
   await phone.tap(t('common.tabs.Investments'));
   await shot('empty');
   await phone.tap(t('investments.orders.invitation'));
   await phone.tap(bankShare.name);
   await shot('order-submitted');
+  await phone.tap(t('investments.order.cancel'));
+  await shot('order-cancel');
+  await phone.tap(t('investments.order.keep'));
   await phone.tap(t('common.done'));
   await phone.tap(t('common.back'));
+  await customer.cancel(waiting);
   await customer.trade('buy', climateFund.isin, '40');
 
   await phone.tap(t('investments.catalogue.title'));
@@ -72,6 +77,9 @@ tour('one large position, offline', async ({ phone, bank, t, shot }) => {
   await phone.tap(t('investments.orders.invitation'));
   await shot('no-orders');
   await phone.tap(t('common.back'));
+  await phone.settle();
   await phone.goOffline();
   await shot('offline');
+  await phone.tap(name);
+  await shot('position-offline');
 });

@@ -20,7 +20,7 @@ export const words: typeof italian.words = {
     same: 'They are the same now, as nothing is under way. When you authorise a payment the available balance drops at once; the accounting balance follows when the payment is booked.',
     showPending: 'See what is pending',
     overdraft: 'Overdraft',
-    spendable: 'To spend, with overdraft',
+    spendable: 'With overdraft',
   },
   list: {
     search: 'Search name, purpose or amount',
@@ -77,7 +77,7 @@ export const words: typeof italian.words = {
   },
   months: {
     title: 'Money in and out',
-    teaser: 'Month by month, with spending by category',
+    teaser: 'By month and by category',
     previous: 'Previous month',
     next: 'Next month',
     chart: 'Money in and out by month',

@@ -19,12 +19,12 @@ export const words = {
     same: 'Ora coincidono, perché non hai operazioni in corso. Quando autorizzi un pagamento il saldo disponibile scende subito; quello contabile lo segue appena il pagamento è registrato.',
     showPending: 'Vedi le operazioni in corso',
     overdraft: 'Fido',
-    spendable: 'Puoi spendere, con il fido',
+    spendable: 'Con il fido',
   },
   list: {
     search: 'Cerca nome, causale o importo',
     empty: 'Nessun movimento in questo periodo',
-    emptyFiltered: 'Prova con altre parole, oppure togli qualche filtro.',
+    emptyFiltered: 'Prova con altre parole o togli un filtro.',
     emptyAccount:
       'Qui troverai ogni entrata e ogni uscita. Per il primo accredito condividi il tuo IBAN da Ricevi, nella Home.',
     showAll: 'Mostra tutti i movimenti',
@@ -76,7 +76,7 @@ export const words = {
   },
   months: {
     title: 'Entrate e uscite',
-    teaser: 'Mese per mese, con le spese per categoria',
+    teaser: 'Per mese e per categoria',
     previous: 'Mese precedente',
     next: 'Mese successivo',
     chart: 'Entrate e uscite per mese',

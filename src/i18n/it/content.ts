@@ -52,7 +52,7 @@ export const words = {
       '{{title}}\n\n{{summary}}\n\nContinua nell’app Limpida, anche senza essere cliente.',
     offline: 'Sei offline. Puoi leggere ciò che hai già aperto.',
     emptyTitle: 'Nessuna storia trovata',
-    emptyMessage: 'Prova con un’altra parola o con un altro tema.',
+    emptyMessage: 'Prova con altre parole o cambia tema.',
   },
   project: { borrower: 'Chi', place: 'Dove', lent: 'Abbiamo prestato' },
   branches: {

@@ -34,6 +34,13 @@ const ImpactScreen = () => {
   const articles = useArticles({ kind: 'article' }, ARTICLES_SHOWN);
   const depositCents = depositCentsOf(accounts.currentData?.items ?? []);
   const openBranches = () => navigation.navigate('Branches');
+  const refresh = () =>
+    Promise.all([
+      signedIn && accounts.refetch(),
+      lending.refetch(),
+      projects.query.refetch(),
+      articles.query.refetch(),
+    ]);
 
   return (
     <Screen
@@ -55,16 +62,12 @@ const ImpactScreen = () => {
           />
         </>
       }
-      onRefresh={() =>
-        Promise.all([
-          signedIn && accounts.refetch(),
-          lending.refetch(),
-          projects.query.refetch(),
-          articles.query.refetch(),
-        ])
-      }
+      onRefresh={refresh}
     >
-      <QueryState query={lending} skeleton={<SkeletonRows count={6} />}>
+      <QueryState
+        query={{ ...lending, refetch: refresh }}
+        skeleton={<SkeletonRows count={6} />}
+      >
         {({ loanBook }) =>
           loanBook ? (
             <DepositSplitCard loanBook={loanBook} depositCents={depositCents} />

@@ -10,6 +10,7 @@ import {
   useGetPensionFundQuery,
   useListPositionsQuery,
 } from '../../store/api/investments';
+import { useListProposalsQuery } from '../../store/api/proposals';
 import Balance from '../components/Balance';
 import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
@@ -33,9 +34,16 @@ const InvestmentsScreen = () => {
   const portfolio = useListPositionsQuery();
   const pension = useGetPensionFundQuery();
   const orders = useOrders();
+  const proposals = useListProposalsQuery();
   const positions = portfolio.data?.items ?? [];
   const total = totalOf(positions);
   const fetchedAt = portfolio.fulfilledTimeStamp;
+  const refresh = () =>
+    Promise.all(
+      [portfolio, pension, orders.query, proposals].map(query =>
+        query.refetch(),
+      ),
+    );
 
   return (
     <Screen
@@ -66,16 +74,10 @@ const InvestmentsScreen = () => {
             })
           : undefined
       }
-      onRefresh={() =>
-        Promise.all([
-          portfolio.refetch(),
-          pension.refetch(),
-          orders.query.refetch(),
-        ])
-      }
+      onRefresh={refresh}
     >
       <QueryState
-        query={portfolio}
+        query={{ ...portfolio, refetch: refresh }}
         isEmpty={({ items }) => items.length === 0}
         empty={
           <EmptyState
