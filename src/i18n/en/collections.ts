@@ -44,11 +44,11 @@ export const words: typeof italian.words = {
     tab: 'Direct debits',
     title: 'Direct debit',
     intro:
-      'Those you have allowed to debit your account. You can revoke a mandate at any time.',
+      'Companies you have allowed to debit your account. You can revoke a mandate at any time.',
     active: {
       group: 'Active mandates',
       status: 'Active',
-      date: 'Signed',
+      date: 'Signed on',
     },
     revoked: {
       group: 'Revoked mandates',
@@ -68,15 +68,15 @@ export const words: typeof italian.words = {
     action: 'Revoke this mandate',
     title: 'Revoke this mandate?',
     message:
-      'We will turn away further debits from {{creditor}}. Your contract still stands: unless you end it, you must pay another way.',
+      'We will decline further debits from {{creditor}}. Your contract still stands: unless you end it, you must pay another way.',
     confirm: 'Revoke',
     done: 'Mandate revoked',
   },
   debits: {
     title: 'Debits in the last two years',
     none: 'Nothing has been debited under this mandate.',
-    mandateRevoked: 'Turned away: mandate revoked',
-    insufficientFunds: 'Turned away: not enough funds',
+    mandateRevoked: 'Declined: mandate revoked',
+    insufficientFunds: 'Declined: insufficient funds',
   },
   comingUp: {
     title: 'Coming up',

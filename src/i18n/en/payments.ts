@@ -24,12 +24,17 @@ export const words: typeof italian.words = {
   noAccount: {
     title: 'No account to pay from',
     message:
-      'Paying needs a current account that is not hidden. If you have hidden one, show it again.',
+      'To pay, you need a visible current account. If you have hidden one, show it again.',
     action: 'Go to your accounts',
+  },
+  draft: {
+    resumed: 'Here is the draft you left.',
+    startOver: 'Start again',
+    question: 'Delete the draft?',
+    consequence: 'You will lose what you entered in this form.',
   },
   amountTo: '{{amount}} to {{payee}}',
   executionDate: 'Execution date',
-  fees: 'Fees',
   availableBalance: 'Available balance',
   shareReceipt: 'Share receipt',
   shareSummary: 'Share summary',
@@ -39,13 +44,12 @@ export const words: typeof italian.words = {
     title: 'Review and authorise',
     send: 'Send {{amount}}',
     pay: 'Pay {{amount}}',
-    toCode: 'Enter the code below',
-    duplicateTitle: 'You may have done this already',
+    duplicateTitle: 'Possible duplicate payment',
     duplicate:
-      'You already ordered {{amount}} to {{payee}} ({{moment}}). Go on only if you mean to pay again.',
+      'You already authorised {{amount}} to {{payee}} ({{moment}}). Continue only if you mean to pay again.',
   },
   unseen: {
-    first: 'You had already authorised this payment. Here is how it went.',
+    first: 'You had already authorised a payment. Check how it went first.',
   },
   outcome: {
     title: 'Outcome',
@@ -63,7 +67,7 @@ export const words: typeof italian.words = {
       pending: 'Top-up pending',
       scheduled: 'Top-up scheduled',
       executed: 'Top-up executed',
-      returned: 'Top-up returned',
+      returned: 'Top-up refunded',
       cancelled: 'Top-up cancelled',
       rejected: 'Top-up not executed',
     },
@@ -88,9 +92,8 @@ export const words: typeof italian.words = {
   next: {
     dueLater:
       'Until then the money stays available and you can cancel. The balance must cover it on the day.',
-    setAside:
-      'That is the next working day. The amount has already left your available balance.',
-    held: 'No confirmation has come yet. The amount is set aside and we keep asking: if the payment is refused, it is available again at once.',
+    setAside: 'That is the next working day. The amount is already set aside.',
+    held: 'We are still waiting for confirmation. The amount is set aside until then: if the payment is refused, it is available again at once.',
     released:
       'The payee’s bank has not answered yet. The money is available again, but may still be debited if the transfer is accepted.',
   },
@@ -104,7 +107,7 @@ export const words: typeof italian.words = {
     sentToBank: 'Sent to the payee',
     topUp: 'Credit added',
     payment: 'Paid to the payee',
-    returned: 'Sent back by their bank',
+    returned: 'Returned to your account',
   },
   cancel: {
     action: 'Cancel the payment',
@@ -118,7 +121,7 @@ export const words: typeof italian.words = {
     today: 'Authorised today',
     todayUnknown: 'The total is not available just now.',
     scheduled: 'Scheduled',
-    pending: 'In progress',
+    pending: 'Pending',
     past: 'Past',
     emptyTitle: 'No payments yet',
     emptyMessage:

@@ -16,7 +16,7 @@ export const words: typeof italian.words = {
   name: 'Name',
   deleteTitle: 'Delete “{{name}}”?',
   deleteMessage:
-    'It only leaves quick-repeat: payments you have made stay in your movements.',
+    'It is only removed from quick-repeat: payments you have made stay in your movements.',
   replaceTitle: 'Choose what to replace',
   replace: 'Replace',
   emptyTitle: 'No saved payments yet',
@@ -30,5 +30,5 @@ export const words: typeof italian.words = {
 export const errors: typeof italian.errors = {
   notRepeatable: 'This payment can’t be repeated.',
   quickRepeatsFull:
-    'You already have {{max}} saved payments. Choose which one makes way for this.',
+    'You already have {{max}} saved payments. Choose one to replace with this.',
 };

@@ -54,7 +54,6 @@ export const words: typeof italian.words = {
   postalAccount: 'Postal account',
   holder: 'Payee',
   creditor: 'Creditor',
-  iban: 'IBAN',
   reason: 'Reason',
   paidBy: 'Paid by',
   codeline: 'Code line',
@@ -65,7 +64,7 @@ export const words: typeof italian.words = {
   middleCin: 'Intermediate CIN',
   overallCin: 'Overall CIN',
   exemptionCode: 'Exemption code',
-  looksMistyped: 'The check digits do not agree: read the code again.',
+  looksMistyped: 'The check digits don’t match: check the code again.',
   amountIsFixed: 'The current amount, set by the creditor',
   dueBy: 'Due {{day}}',
   changed: {
@@ -114,7 +113,7 @@ export const errors: typeof italian.errors = {
   billCodeFormat: 'Use only letters and digits, 36 at most.',
   creditorCodeFormat:
     'Enter the 5-character CBILL code or the creditor’s 11-digit tax code.',
-  postalCodeFormat: 'The code has 18 digits: it opens the bottom line.',
+  postalCodeFormat: 'The code has 18 digits: it starts the bottom line.',
   postalAccountFormat:
     'Enter the number after “sul C/C n.”, up to 12 digits. For an IBAN, make a transfer.',
   mavRavFormat:

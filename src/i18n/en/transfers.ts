@@ -30,9 +30,9 @@ export const words: typeof italian.words = {
     takeSuggestion: 'Use the suggested name',
     checkAgain: 'Check again',
     edit: 'Edit payee',
-    goOn: 'Go on anyway',
+    goOn: 'Proceed anyway',
     noInstant: 'This bank does not take instant transfers',
-    standardOffer: 'You can send a standard one, free.',
+    standardOffer: 'You can send a standard one, free of charge.',
     sendStandard: 'Use a standard transfer',
     match: {
       title: 'The name matches',
@@ -54,17 +54,14 @@ export const words: typeof italian.words = {
     unavailable: {
       title: 'Verification unavailable',
       message:
-        'We could not find out who holds this IBAN. Look it over, or try again.',
+        'We could not find out who holds this IBAN. Check it carefully, or try again.',
       acknowledgement:
-        'I understand that, unverified, the money may reach the wrong person and not be refunded.',
+        'I understand that, without verification, the money may reach the wrong person and not be refunded.',
     },
   },
   limits: {
     title: 'Payment limits',
-    remaining: 'You can still pay today',
-    spentToday: 'Paid today',
-    dailyCap: 'Daily cap',
-    transferCap: 'Cap per transfer',
+    bank: { perPayment: 'Single transfer limit', perDay: 'Daily limit' },
     own: 'Your instant transfer limits',
     explanation:
       'An instant transfer can’t be cancelled, so a lower limit protects you. Lowering one takes effect at once; raising one needs your authorisation.',
@@ -77,7 +74,7 @@ export const words: typeof italian.words = {
     raising: 'New instant transfer limits',
     raise: 'Confirm the new limits',
     fraudWarning:
-      'Limpida will never ask you to raise your limits. If someone is doing so by phone or message, stop.',
+      'Limpida will never ask you to raise your limits. If someone is asking you to by phone or message, stop.',
   },
 };
 
@@ -89,9 +86,9 @@ export const errors: typeof italian.errors = {
   bankUnknown: 'No bank in SEPA has this IBAN.',
   sameAccount: 'This is the account you are paying from. Enter another IBAN.',
   payeeCheckRequired:
-    'The payee verification has expired. Check again to go on.',
+    'The payee verification has expired. Check again to continue.',
   warningNotAcknowledged:
-    'To go on, confirm that you have read the warning about the payee.',
+    'To continue, confirm that you have read the warning about the payee.',
   instantUnreachable:
     'The payee’s bank does not take instant transfers. Send a standard one.',
   instantUnanswered:
@@ -99,8 +96,8 @@ export const errors: typeof italian.errors = {
   instantLimitExceeded:
     'This is over the limit you set for each instant transfer: {{limitCents}}.',
   instantDailyLimitExceeded:
-    'This is over the daily limit you set for instant transfers: {{limitCents}}. Today {{remainingCents}} remains.',
-  limitAboveCap: 'Your limit can’t be above the bank’s cap.',
+    'This is over the daily limit you set for instant transfers: {{limitCents}}. You have {{remainingCents}} left today.',
+  limitAboveCap: 'Your limit can’t be higher than the bank’s.',
   limitRaiseNotAuthorised:
     'Raising a limit needs your authorisation. Try again.',
   transferNotReturnable: 'Only an executed transfer can be returned.',

@@ -42,7 +42,7 @@ export const words = {
     tab: 'Addebiti diretti',
     title: 'Addebito diretto',
     intro:
-      'Chi hai autorizzato ad addebitare il tuo conto. Puoi revocare un mandato quando vuoi.',
+      'I creditori che hai autorizzato ad addebitare il tuo conto. Puoi revocare un mandato quando vuoi.',
     active: {
       group: 'Mandati attivi',
       status: 'Attivo',

@@ -25,9 +25,14 @@ export const words = {
       'Per pagare serve un conto corrente visibile. Se ne hai nascosto uno, mostralo di nuovo.',
     action: 'Vai ai tuoi conti',
   },
+  draft: {
+    resumed: 'Ecco la bozza che avevi lasciato.',
+    startOver: 'Ricomincia da capo',
+    question: 'Eliminare la bozza?',
+    consequence: 'Perderai i dati che hai inserito in questo modulo.',
+  },
   amountTo: '{{amount}} a {{payee}}',
   executionDate: 'Data di esecuzione',
-  fees: 'Commissioni',
   availableBalance: 'Saldo disponibile',
   shareReceipt: 'Condividi ricevuta',
   shareSummary: 'Condividi riepilogo',
@@ -37,13 +42,12 @@ export const words = {
     title: 'Controlla e autorizza',
     send: 'Invia {{amount}}',
     pay: 'Paga {{amount}}',
-    toCode: 'Inserisci il codice qui sotto',
-    duplicateTitle: 'Forse l’hai già fatto',
+    duplicateTitle: 'Possibile doppio pagamento',
     duplicate:
-      'Hai già disposto {{amount}} a {{payee}} ({{moment}}). Prosegui solo se vuoi pagare di nuovo.',
+      'Hai già autorizzato un pagamento di {{amount}} a {{payee}} ({{moment}}). Prosegui solo se vuoi pagare di nuovo.',
   },
   unseen: {
-    first: 'Avevi già autorizzato questo pagamento: ecco com’è andato.',
+    first: 'Avevi già autorizzato un pagamento: prima controlla com’è andato.',
   },
   outcome: {
     title: 'Esito',
@@ -87,8 +91,8 @@ export const words = {
     dueLater:
       'Fino ad allora il denaro resta disponibile e puoi annullare. Quel giorno il saldo deve bastare.',
     setAside:
-      'Parte il prossimo giorno lavorativo. L’importo è già stato tolto dal saldo disponibile.',
-    held: 'La conferma non è ancora arrivata. L’importo è accantonato e continuiamo a chiedere: se l’operazione viene rifiutata, torna subito disponibile.',
+      'Parte il prossimo giorno lavorativo. L’importo è già accantonato.',
+    held: 'La conferma non è ancora arrivata. L’importo è accantonato fino all’esito: se l’operazione viene rifiutata, torna subito disponibile.',
     released:
       'La banca del beneficiario non ha ancora risposto. Il denaro è di nuovo disponibile, ma può ancora essere addebitato se il bonifico viene accettato.',
   },
@@ -102,7 +106,7 @@ export const words = {
     sentToBank: 'Inviato al beneficiario',
     topUp: 'Credito ricaricato',
     payment: 'Pagato al beneficiario',
-    returned: 'Restituito dalla sua banca',
+    returned: 'Riaccreditato sul tuo conto',
   },
   cancel: {
     action: 'Annulla il pagamento',
@@ -117,7 +121,7 @@ export const words = {
     today: 'Autorizzati oggi',
     todayUnknown: 'Il totale non è disponibile al momento.',
     scheduled: 'Programmati',
-    pending: 'In lavorazione',
+    pending: 'In attesa',
     past: 'Conclusi',
     emptyTitle: 'Ancora nessun pagamento',
     emptyMessage:
@@ -130,9 +134,9 @@ export const errors = {
   insufficientFunds:
     'Il saldo non basta: da questo conto puoi spendere {{remainingCents}}, commissioni comprese.',
   transferCapExceeded:
-    'Il limite per un singolo bonifico è {{limitCents}}. Oggi puoi inviare in tutto ancora {{remainingCents}}.',
+    'Il limite per un singolo bonifico è di {{limitCents}}. In totale, oggi puoi inviare ancora {{remainingCents}}.',
   dailyCapExceeded:
-    'Superi il limite giornaliero di {{limitCents}}. Oggi puoi inviare ancora {{remainingCents}}.',
+    'L’importo supera il limite giornaliero di {{limitCents}}. Oggi puoi inviare ancora {{remainingCents}}.',
   accountCannotPay:
     'Da questo conto non si può pagare. Scegli un conto corrente.',
   dateTooFar: 'Scegli una data entro un anno da oggi.',

@@ -14,7 +14,7 @@ export const words = {
   name: 'Nome',
   deleteTitle: 'Eliminare «{{name}}»?',
   deleteMessage:
-    'Sparisce solo da Ripeti al volo: i pagamenti già fatti restano nei movimenti.',
+    'La togliamo solo da Ripeti al volo: i pagamenti già fatti restano nei movimenti.',
   replaceTitle: 'Scegli cosa sostituire',
   replace: 'Sostituisci',
   emptyTitle: 'Nessuna operazione salvata',
@@ -28,5 +28,5 @@ export const words = {
 export const errors = {
   notRepeatable: 'Questo pagamento non si può ripetere.',
   quickRepeatsFull:
-    'Hai già {{max}} operazioni salvate. Scegli quale lascia il posto a questa.',
+    'Hai già {{max}} operazioni salvate. Scegli quale sostituire con questa.',
 };

@@ -35,7 +35,7 @@ export const words = {
     premarked: {
       title: 'Bollettino premarcato',
       short: 'Premarcato',
-      usedFor: 'Postale già stampato, tipo 896 o 674',
+      usedFor: 'Postale prestampato, tipo 896 o 674',
       code: 'Codice bollettino',
       drawing:
         'Sul bollettino, numero di conto e importo sono in alto; il codice di 18 cifre apre la riga in basso.',
@@ -52,7 +52,6 @@ export const words = {
   postalAccount: 'Conto corrente postale',
   holder: 'Intestato a',
   creditor: 'Creditore',
-  iban: 'IBAN',
   reason: 'Causale',
   paidBy: 'Eseguito da',
   codeline: 'Riga dei codici',
@@ -69,7 +68,7 @@ export const words = {
   changed: {
     title: 'L’importo è cambiato',
     message:
-      'Sull’avviso c’è {{printed}}, ma oggi il creditore chiede {{due}}.',
+      'L’avviso riporta {{printed}}, ma oggi il creditore chiede {{due}}.',
   },
   status: {
     paid: 'Avviso già pagato',
@@ -97,7 +96,7 @@ export const words = {
     denied: {
       title: 'Serve la fotocamera',
       message:
-        'La usiamo solo per leggere i codici di avvisi e bollettini: le immagini non vengono salvate né inviate. Puoi consentirla dalle Impostazioni del telefono.',
+        'La usiamo solo per leggere i codici di avvisi e bollettini: le immagini non vengono salvate né inviate. Puoi consentire l’accesso dalle Impostazioni del telefono.',
     },
     broken: {
       title: 'La fotocamera non si avvia',

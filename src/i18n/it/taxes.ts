@@ -106,7 +106,7 @@ export const errors = {
   f24InpsNeedsOrdinary: 'I contributi INPS si pagano con il modello ordinario.',
   f24TotalNotPositive: 'Il saldo finale deve essere maggiore di zero.',
   f24OffsetNotAllowed:
-    'Un F24 con crediti in compensazione non può passare dalla banca. Invialo con «F24 web» sul sito dell’Agenzia delle Entrate, o tramite un CAF o un commercialista.',
+    'Un F24 con crediti in compensazione non si può pagare con l’home banking. Invialo con «F24 web» sul sito dell’Agenzia delle Entrate, o tramite un CAF o un commercialista.',
   plateFormat:
     'Non sembra una targa italiana per questo veicolo. Confrontala con il libretto.',
   plateOfOtherVehicle:

@@ -54,17 +54,14 @@ export const words = {
     unavailable: {
       title: 'Verifica non disponibile',
       message:
-        'Non siamo riusciti a sapere a chi è intestato questo IBAN. Ricontrollalo, oppure riprova.',
+        'Non siamo riusciti a verificare a chi è intestato questo IBAN. Ricontrollalo, oppure riprova.',
       acknowledgement:
         'Ho capito che, senza verifica, il denaro potrebbe arrivare alla persona sbagliata e non essere rimborsato.',
     },
   },
   limits: {
     title: 'Limiti di pagamento',
-    remaining: 'Oggi puoi pagare ancora',
-    spentToday: 'Già pagati oggi',
-    dailyCap: 'Massimale giornaliero',
-    transferCap: 'Massimale per bonifico',
+    bank: { perPayment: 'Limite per bonifico', perDay: 'Limite giornaliero' },
     own: 'I tuoi limiti sugli istantanei',
     explanation:
       'Un bonifico istantaneo non si può annullare: un limite più basso ti protegge. Ridurlo ha effetto subito, alzarlo richiede la tua autorizzazione.',
@@ -77,7 +74,7 @@ export const words = {
     raising: 'Nuovi limiti sugli istantanei',
     raise: 'Conferma i nuovi limiti',
     fraudWarning:
-      'Limpida non ti chiederà mai di alzare i limiti. Se qualcuno lo sta facendo al telefono o per messaggio, fermati.',
+      'Limpida non ti chiederà mai di alzare i limiti. Se qualcuno te lo chiede al telefono o per messaggio, fermati.',
   },
 };
 
@@ -97,10 +94,10 @@ export const errors = {
   instantUnanswered:
     'Un tuo bonifico istantaneo attende ancora l’esito. Finché non arriva, puoi inviare solo bonifici ordinari.',
   instantLimitExceeded:
-    'Supera il limite che hai scelto per ogni bonifico istantaneo: {{limitCents}}.',
+    'L’importo supera il limite che hai scelto per ogni bonifico istantaneo: {{limitCents}}.',
   instantDailyLimitExceeded:
-    'Supera il limite giornaliero che hai scelto per gli istantanei: {{limitCents}}. Oggi restano {{remainingCents}}.',
-  limitAboveCap: 'Il tuo limite non può superare il massimale della banca.',
+    'L’importo supera il limite giornaliero che hai scelto per gli istantanei: {{limitCents}}. Oggi restano {{remainingCents}}.',
+  limitAboveCap: 'Il tuo limite non può superare quello della banca.',
   limitRaiseNotAuthorised:
     'Per alzare un limite serve la tua autorizzazione. Riprova.',
   transferNotReturnable: 'Può essere restituito solo un bonifico eseguito.',

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../helper/useFormat';
 import { useGetLimitsQuery } from '../../../store/api/payments';
@@ -8,7 +9,7 @@ import ProgressBar from '../../components/ProgressBar';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 
-const DailyCapCard = () => {
+const DailyCapCard = ({ children }: { children?: ReactNode }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { data: limits, error } = useGetLimitsQuery();
@@ -35,6 +36,7 @@ const DailyCapCard = () => {
       ) : (
         <Skeleton height={68} />
       )}
+      {children}
     </Card>
   );
 };

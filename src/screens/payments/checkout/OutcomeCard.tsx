@@ -3,6 +3,7 @@ import { explainEnding } from '../../../../domain/checkout/stage';
 import type { Operation } from '../../../../domain/payments/operation';
 import { useFormat } from '../../../helper/useFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
+import { useAccount } from '../../accounts/useAccount';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import FactRow from '../../components/FactRow';
@@ -11,7 +12,6 @@ import KindFacts from './KindFacts';
 import OperationTimeline from './OperationTimeline';
 import ReferenceFacts from './ReferenceFacts';
 import { STAGE_TONES, stageNow } from './stageNow';
-import { usePayingAccount } from './usePayingAccount';
 
 /** What has become of the money, wherever it has not simply been paid. */
 function whereaboutsOf(operation: Operation) {
@@ -42,7 +42,7 @@ const OutcomeCard = ({ operation, sending, withFacts }: Props) => {
   const { t } = useTranslation();
   const format = useFormat();
   const language = useLanguage();
-  const account = usePayingAccount(operation);
+  const account = useAccount(operation.accountId);
   const whereabouts = whereaboutsOf(operation);
   const day = format.day(operation.executionDate);
 

@@ -64,6 +64,8 @@ const OutcomeScreen = ({ route, navigation }: ScreenProps<'Outcome'>) => {
 
   const stage = stageNow(operation);
   const shown = stage === 'pending' && eager ? 'sending' : stage;
+  // The eye hides an amount, unless the customer has only just authorised it.
+  const money = afterReview ? format.money : format.privateMoney;
   const unpaid = !stands(operation) || stage === 'returned';
   // The form of a payment that was never authorised is still underneath.
   const reopenForm = () =>
@@ -82,7 +84,7 @@ const OutcomeScreen = ({ route, navigation }: ScreenProps<'Outcome'>) => {
       {...LOOKS[shown]}
       title={t(`payments.outcome.${KIND_LOOKS[operation.kind].noun}.${shown}`)}
       subtitle={t('payments.amountTo', {
-        amount: format.money(operation.amountCents),
+        amount: money(operation.amountCents),
         payee: operation.payee,
       })}
       footer={

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../../helper/useErrorText';
 import MovementsArt from '../../../images/MovementsArt';
@@ -10,30 +11,28 @@ import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
+import ResumedNotice from './ResumedNotice';
 import type { PaymentForm } from './usePaymentForm';
 
-interface Props {
+interface Props<Values extends FieldValues> {
   title: string;
-  payment: Omit<PaymentForm, 'form'>;
+  payment: PaymentForm<Values>;
   disabled?: boolean;
   label?: string;
   actions?: ReactNode;
   /** Stands above the button. */
   footer?: ReactNode;
-  /** For a form that explains `payment.failure` itself. */
-  hideFailure?: boolean;
   children: ReactNode;
 }
 
-const PaymentFormScreen = ({
+const PaymentFormScreen = <Values extends FieldValues>({
   payment,
   disabled,
   label,
   footer,
-  hideFailure,
   children,
   ...frame
-}: Props) => {
+}: Props<Values>) => {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const navigation = useAppNavigation();
@@ -42,9 +41,7 @@ const PaymentFormScreen = ({
 
   const foot = account && (
     <>
-      {failure && !hideFailure && (
-        <Notice tone="error" message={errorText(failure)} />
-      )}
+      {failure && <Notice tone="error" message={errorText(failure)} />}
       {footer}
       <Button
         label={label ?? t('common.continue')}
@@ -75,14 +72,17 @@ const PaymentFormScreen = ({
         empty={noAccount}
       >
         {() => (
-          <>
+          <FormProvider {...payment.form}>
             <AccountPicker
               accounts={payment.accounts}
               value={account?.id}
               onChange={payment.chooseAccount}
             />
+            {payment.resumed && (
+              <ResumedNotice onStartOver={payment.startOver} />
+            )}
             {children}
-          </>
+          </FormProvider>
         )}
       </QueryState>
     </Screen>

@@ -26,7 +26,7 @@ const ReferenceFacts = ({ operation, onCopy }: Props) => {
         <FactRow key={fact.label} {...fact} />
       ))}
       {feeCents > 0 && status === 'executed' && (
-        <FactRow label={t('payments.fees')} value={format.money(feeCents)} />
+        <FactRow label={t('common.fee')} value={format.money(feeCents)} />
       )}
     </>
   );

@@ -12,7 +12,7 @@ import {
 import { useFormat } from '../../../helper/useFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { space } from '../../../theme';
-import { useAccountName } from '../../accounts/useAccountName';
+import AccountFact from '../../accounts/AccountFact';
 import Badge from '../../components/Badge';
 import Balance from '../../components/Balance';
 import Card from '../../components/Card';
@@ -21,14 +21,11 @@ import FactRow from '../../components/FactRow';
 import Notice from '../../components/Notice';
 import Text from '../../components/Text';
 import KindFacts from './KindFacts';
-import { usePayingAccount } from './usePayingAccount';
 
 const ReviewCard = ({ operation }: { operation: Operation }) => {
   const { t } = useTranslation();
   const language = useLanguage();
   const format = useFormat();
-  const nameOf = useAccountName();
-  const account = usePayingAccount(operation);
   const { vopResult, executionDate } = operation;
   const matches = vopResult === 'match';
 
@@ -69,11 +66,12 @@ const ReviewCard = ({ operation }: { operation: Operation }) => {
           value={format.day(executionDate)}
         />
       )}
-      {account && (
-        <FactRow label={t('accounts.fromAccount')} value={nameOf(account)} />
-      )}
+      <AccountFact
+        label={t('accounts.fromAccount')}
+        accountId={operation.accountId}
+      />
       <FactRow
-        label={t('payments.fees')}
+        label={t('common.fee')}
         value={format.money(operation.feeCents)}
       />
       <FactRow

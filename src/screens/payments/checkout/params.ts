@@ -1,8 +1,10 @@
+import type { Day } from '../../../../domain/calendar/days';
 import type { OperationKind } from '../../../../domain/payments/operation';
 
 export interface Prefill {
   payload: object;
   amountCents?: number;
+  executionDate?: Day;
   accountId?: string;
 }
 

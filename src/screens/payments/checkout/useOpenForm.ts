@@ -1,6 +1,6 @@
 import { useAppNavigation } from '../../../navigation/routes';
 import { KIND_LOOKS } from './kindLooks';
-import type { FormParams } from './params';
+import type { FormParams, Prefill } from './params';
 
 export function useOpenForm() {
   const navigation = useAppNavigation();
@@ -16,9 +16,9 @@ export const formLike = ({
   kind,
   payload,
   amountCents,
+  executionDate,
   accountId,
-}: Pick<FormParams, 'kind'> &
-  NonNullable<FormParams['prefill']>): FormParams => ({
+}: Pick<FormParams, 'kind'> & Prefill): FormParams => ({
   kind,
-  prefill: { payload, amountCents, accountId },
+  prefill: { payload, amountCents, executionDate, accountId },
 });

@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import {
   useForm,
@@ -8,86 +7,38 @@ import {
   type Resolver,
 } from 'react-hook-form';
 import type { AnyObjectSchema } from '../../../../domain/api/yup';
-import type { Language } from '../../../../domain/language';
-import { formatFigure } from '../../../../domain/money/formatMoney';
 import type { OperationRequest } from '../../../../domain/payments/api';
 import { toFailure, type Failure } from '../../../helper/failure';
 import { useRefusedFields } from '../../../helper/useRefusedFields';
-import { useDraft } from '../../../hooks/useDraft';
-import { useLanguage } from '../../../i18n/useLanguage';
-import { usePayableAccounts } from '../../accounts/usePayableAccounts';
-import type { FormParams, Prefill } from './params';
-import { useCheckout } from './useCheckout';
 import { useSingleFlight } from '../../../helper/useSingleFlight';
+import { usePayableAccounts } from '../../accounts/usePayableAccounts';
+import { useCheckout } from './useCheckout';
+import { useFormDraft, type DraftOptions } from './useFormDraft';
 
 type FormRequest = Omit<OperationRequest, 'accountId'> | undefined;
 
-interface Options<Values> {
-  /** Names the draft. */
-  name: string;
+interface Options<Values> extends DraftOptions<Values> {
   schema: AnyObjectSchema;
-  blank: Values;
-  prefill?: Prefill;
-  /** For the fields that are not named as in the payload. */
-  fromPrefill?(prefill: Prefill): Partial<NoInfer<Values>>;
   /** Giving nothing stops short of Review. */
   toRequest(values: NoInfer<Values>): FormRequest | Promise<FormRequest>;
-}
-
-interface FormDraft<Values> {
-  values: Partial<Values>;
-  accountId?: string;
-}
-
-function draftFrom<Values extends FieldValues>(
-  prefill: Prefill,
-  { blank, fromPrefill }: Options<Values>,
-  language: Language,
-): FormDraft<Values> {
-  const { payload, amountCents, accountId } = prefill;
-  const amount =
-    amountCents && 'amount' in blank
-      ? { amount: formatFigure(amountCents, language) }
-      : {};
-  const values = { ...payload, ...amount, ...fromPrefill?.(prefill) };
-  return { accountId, values: values as Partial<Values> };
 }
 
 /** All that payment forms share: the draft, the account, refusals, and the way to Review. */
 export function usePaymentForm<Values extends FieldValues>(
   options: Options<Values>,
 ) {
-  const { name, schema, blank, prefill, toRequest } = options;
-  const language = useLanguage();
-  const typedEarlier = useDraft<FormDraft<Values>>(name);
-  const offered = (useRoute().params as FormParams | undefined)?.accountId;
-  const [{ draftName, opening, halfTyped }] = useState(() => {
-    const kept = typedEarlier.read();
-    return {
-      // A prefilled form must not overwrite a payment that was left half typed.
-      draftName: prefill && kept ? `${name}/prefilled` : name,
-      opening: prefill ? draftFrom(prefill, options, language) : kept,
-      halfTyped:
-        !prefill &&
-        Object.entries(kept?.values ?? {}).some(
-          ([field, value]) => value !== blank[field],
-        ),
-    };
-  });
-
-  const draft = useDraft<FormDraft<Values>>(draftName);
+  const { schema, blank, toRequest } = options;
+  const { opening, draft } = useFormDraft(options);
+  const { draftName } = opening;
   const form = useForm<Values>({
     mode: 'onTouched',
     resolver: yupResolver(schema) as Resolver<Values>,
-    defaultValues: { ...blank, ...opening?.values } as DefaultValues<Values>,
+    defaultValues: opening.values as DefaultValues<Values>,
   });
   const accounts = usePayableAccounts();
-  const [accountId, setAccountId] = useState(
-    halfTyped
-      ? opening?.accountId
-      : (prefill?.accountId ?? offered ?? opening?.accountId),
-  );
+  const [accountId, setAccountId] = useState(opening.accountId);
   const account = accounts.find(({ id }) => id === accountId) ?? accounts[0];
+  const [resumed, setResumed] = useState(opening.resumed);
   const [failure, setFailure] = useState<Failure>();
   const showRefusedFields = useRefusedFields(form);
   const checkout = useCheckout(draftName);
@@ -111,6 +62,7 @@ export function usePaymentForm<Values extends FieldValues>(
     setFailure(undefined);
     const request = await toRequest(values);
     if (request) await checkout.start({ ...request, accountId: account.id });
+    setResumed(false);
   }
 
   function showFailure(error: unknown) {
@@ -125,6 +77,8 @@ export function usePaymentForm<Values extends FieldValues>(
     account,
     busy,
     failure,
+    /** It opened on what was typed last time, and has not been sent since. */
+    resumed,
     /** A refusal by the server does not count: another account, or a minute, may cure it. */
     needsCorrection: showsErrors && !schema.isValidSync(form.watch()),
     submit: () =>
@@ -132,6 +86,12 @@ export function usePaymentForm<Values extends FieldValues>(
     chooseAccount(id: string) {
       setAccountId(id);
       draft.save({ values: form.getValues(), accountId: id });
+      setFailure(undefined);
+    },
+    startOver() {
+      form.reset(blank);
+      draft.clear();
+      setResumed(false);
     },
   };
 }

@@ -30,18 +30,20 @@ export function usePaymentLimits({
   const errorText = useErrorText();
   const { data: limits } = useGetLimitsQuery();
   const today = limits?.today ?? romeDay(new Date());
-  const leavesLater = !!executionDate && executionDate > today;
+  // A draft's date may have gone by.
+  const laterDate =
+    executionDate && executionDate > today ? executionDate : undefined;
   const breach = findLimitBreach({
     kind,
     amountCents,
     feeCents: FEE_CENTS[kind],
     spentTodayCents: limits?.spentTodayCents ?? 0,
-    spendableCents:
-      account && !leavesLater ? spendableCents(account) : undefined,
+    spendableCents: account && !laterDate ? spendableCents(account) : undefined,
   });
 
   return {
     today,
+    laterDate,
     error: breach && amountCents > 0 ? errorText(breach) : undefined,
     hint:
       limits &&

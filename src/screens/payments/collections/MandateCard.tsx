@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Mandate } from '../../../../domain/collections/mandate';
 import { useFormat } from '../../../helper/useFormat';
-import { useListAccountsQuery } from '../../../store/api/accounts';
 import { space } from '../../../theme';
+import AccountFact from '../../accounts/AccountFact';
 import { CATEGORY_ICONS } from '../../accounts/categoryIcons';
-import { useAccountName } from '../../accounts/useAccountName';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
@@ -17,10 +16,6 @@ import Text from '../../components/Text';
 const MandateCard = ({ mandate }: { mandate: Mandate }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const accountName = useAccountName();
-  const account = useListAccountsQuery().data?.items.find(
-    ({ id }) => id === mandate.accountId,
-  );
   const { revokedAt } = mandate;
 
   return (
@@ -40,12 +35,10 @@ const MandateCard = ({ mandate }: { mandate: Mandate }) => {
         </View>
       </Row>
       <Divider />
-      {account && (
-        <FactRow
-          label={t('collections.mandates.account')}
-          value={accountName(account)}
-        />
-      )}
+      <AccountFact
+        label={t('collections.mandates.account')}
+        accountId={mandate.accountId}
+      />
       <FactRow
         label={t('collections.mandates.reference')}
         value={mandate.mandateRef}

@@ -25,7 +25,7 @@ const MandateScreen = ({ route }: ScreenProps<'Mandate'>) => {
           <FinalStepButton
             step="revoke"
             creditor={query.data.creditor}
-            take={() => revoke(input).unwrap()}
+            perform={() => revoke(input)}
           />
         )
       }

@@ -60,7 +60,7 @@ const RibaBillScreen = ({ route, navigation }: ScreenProps<'RibaBill'>) => {
         <FinalStepButton
           step="refuse"
           creditor={bill.creditor}
-          take={() => refuse({ params: { id: billId } }).unwrap()}
+          perform={() => refuse({ params: { id: billId } })}
         />
         <Button
           label={t('collections.riba.pay')}

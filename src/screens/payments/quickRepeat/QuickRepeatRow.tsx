@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { KIND_RULES } from '../../../../domain/payments/kinds';
 import type { QuickRepeat } from '../../../../domain/quickRepeat/quickRepeat';
 import { useFormat } from '../../../helper/useFormat';
@@ -26,7 +25,7 @@ const QuickRepeatRow = ({ item, ...row }: Props) => {
       titleLines={2}
       subtitle={payee === label ? KIND_RULES[kind].title[language] : payee}
     >
-      <Row wrap gap={space.sm} style={styles.use}>
+      <Row wrap gap={space.sm} lineGap={0}>
         <Amount cents={item.amountCents} variant="label" />
         <Text variant="caption" tone="muted">
           {t('quickRepeat.uses', {
@@ -40,5 +39,3 @@ const QuickRepeatRow = ({ item, ...row }: Props) => {
 };
 
 export default QuickRepeatRow;
-
-const styles = StyleSheet.create({ use: { rowGap: 0 } });

@@ -6,11 +6,12 @@ import {
 import { MAX_REASON_LENGTH } from '../../../../domain/slips/postalSlip';
 import Card from '../../components/Card';
 import { LETTERS_AND_DIGITS } from '../../components/codeKeyboards';
-import FormAmountField from '../../components/FormAmountField';
 import FormField from '../../components/FormField';
 import FormSelectField from '../../components/FormSelectField';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
+import IbanField from '../checkout/IbanField';
+import PaymentAmountField from '../checkout/PaymentAmountField';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
 import BoxNumber from './BoxNumber';
 import PaperCard from './PaperCard';
@@ -52,18 +53,8 @@ const ArrowSlipForm = (props: SlipFormProps) => {
           autoCapitalize="words"
           autoComplete="off"
         />
-        <FormField
-          control={control}
-          name="iban"
-          label={t('slips.iban')}
-          dense
-          trailing={<BoxNumber number={1} />}
-          {...LETTERS_AND_DIGITS}
-        />
-        <FormAmountField
-          control={control}
-          name="amount"
-          label={t('common.amount')}
+        <IbanField valid={false} trailing={<BoxNumber number={1} />} />
+        <PaymentAmountField
           error={limits.error}
           trailing={<BoxNumber number={2} />}
         />

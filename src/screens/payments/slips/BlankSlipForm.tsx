@@ -6,8 +6,8 @@ import {
 import { useCustomer } from '../../../hooks/useCustomer';
 import { DIGITS } from '../../components/codeKeyboards';
 import FactRow from '../../components/FactRow';
-import FormAmountField from '../../components/FormAmountField';
 import FormField from '../../components/FormField';
+import PaymentAmountField from '../checkout/PaymentAmountField';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
 import BoxNumber from './BoxNumber';
 import PaperCard from './PaperCard';
@@ -39,10 +39,7 @@ const BlankSlipForm = (props: SlipFormProps) => {
           trailing={<BoxNumber number={1} />}
           {...DIGITS}
         />
-        <FormAmountField
-          control={control}
-          name="amount"
-          label={t('common.amount')}
+        <PaymentAmountField
           error={limits.error}
           trailing={<BoxNumber number={2} />}
         />

@@ -5,9 +5,9 @@ import { useLanguage } from '../../../i18n/useLanguage';
 import { useAppNavigation } from '../../../navigation/routes';
 import AmountField from '../../components/AmountField';
 import { DIGITS, LETTERS_AND_DIGITS } from '../../components/codeKeyboards';
-import FormAmountField from '../../components/FormAmountField';
 import FormField from '../../components/FormField';
 import IconButton from '../../components/IconButton';
+import PaymentAmountField from '../checkout/PaymentAmountField';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
 import BoxNumber from './BoxNumber';
 import LookupWarning from './LookupWarning';
@@ -97,7 +97,7 @@ const NoticeForm = (props: SlipFormProps<NoticePaper>) => {
             {...amountField}
           />
         ) : (
-          <FormAmountField control={control} name="amount" {...amountField} />
+          <PaymentAmountField {...amountField} />
         )}
       </PaperCard>
       {!prefill && answer}

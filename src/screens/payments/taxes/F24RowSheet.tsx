@@ -8,10 +8,10 @@ import {
 import { useErrorText } from '../../../helper/useErrorText';
 import { useLanguage } from '../../../i18n/useLanguage';
 import Button from '../../components/Button';
-import ConfirmDialog from '../../components/ConfirmDialog';
 import FormAmountField from '../../components/FormAmountField';
 import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
+import Text from '../../components/Text';
 import { centsOf } from '../checkout/centsOf';
 import FieldPair from './FieldPair';
 import InpsColumns from './InpsColumns';
@@ -39,6 +39,22 @@ const F24RowSheet = ({ section, row, onSave, onRemove, onClose }: Props) => {
   } = form;
   const [searching, setSearching] = useState(false);
   const [question, setQuestion] = useState<'discard' | 'remove'>();
+
+  // The question takes the sheet's place: iOS can hang when two modals close at once.
+  if (question) {
+    const stay = () => setQuestion(undefined);
+    return (
+      <Sheet visible title={t(`taxes.row.${question}.title`)} onClose={stay}>
+        <Text tone="muted">{t(`taxes.row.${question}.message`)}</Text>
+        <Button
+          variant="destructive"
+          label={t(`taxes.row.${question}.confirm`)}
+          onPress={question === 'remove' ? onRemove : onClose}
+        />
+        <Button variant="text" label={t('common.cancel')} onPress={stay} />
+      </Sheet>
+    );
+  }
 
   if (searching) {
     return (
@@ -101,17 +117,6 @@ const F24RowSheet = ({ section, row, onSave, onRemove, onClose }: Props) => {
       </FieldPair>
       {centsOf(form.watch('credit')) > 0 && (
         <Notice tone="warning" message={errorText('f24OffsetNotAllowed')} />
-      )}
-      {question && (
-        <ConfirmDialog
-          visible
-          destructive
-          title={t(`taxes.row.${question}.title`)}
-          message={t(`taxes.row.${question}.message`)}
-          confirmLabel={t(`taxes.row.${question}.confirm`)}
-          onConfirm={question === 'remove' ? onRemove : onClose}
-          onCancel={() => setQuestion(undefined)}
-        />
       )}
     </Sheet>
   );

@@ -2,16 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lastExecutionDate } from '../../../../domain/payments/limits';
 import { f24Schema } from '../../../../domain/taxes/f24';
-import {
-  F24_SECTIONS,
-  type F24Row,
-  type F24Section,
-} from '../../../../domain/taxes/f24Row';
-import {
-  balanceCents,
-  findSheetFault,
-  hasCredits,
-} from '../../../../domain/taxes/f24Sheet';
+import { F24_SECTIONS, type F24Row, type F24Section } from '../../../../domain/taxes/f24Row';
+import { balanceCents, findSheetFault, hasCredits } from '../../../../domain/taxes/f24Sheet';
 import { useErrorText } from '../../../helper/useErrorText';
 import { useCustomer } from '../../../hooks/useCustomer';
 import type { ScreenProps } from '../../../navigation/routes';
@@ -53,11 +45,12 @@ const F24Screen = ({ route }: ScreenProps<'F24'>) => {
       actCode: '',
       operationCode: '',
       rows: [],
+      executionDate: undefined,
     },
-    toRequest: ({ executionDate, ...payload }) => ({
+    toRequest: ({ executionDate: _chosen, ...payload }) => ({
       kind,
       amountCents: balanceCents(payload.rows),
-      executionDate,
+      executionDate: laterDate,
       payload,
     }),
   });
@@ -65,7 +58,11 @@ const F24Screen = ({ route }: ScreenProps<'F24'>) => {
   const sheet = form.watch();
   const { rows, executionDate } = sheet;
   const amountCents = balanceCents(rows);
-  const { today, error: limitError } = usePaymentLimits({
+  const {
+    today,
+    laterDate,
+    error: limitError,
+  } = usePaymentLimits({
     kind,
     account,
     amountCents,
@@ -115,7 +112,7 @@ const F24Screen = ({ route }: ScreenProps<'F24'>) => {
           label={t('taxes.f24.date')}
           hint={t('taxes.f24.dateHint')}
           error={form.formState.errors.executionDate?.message}
-          value={executionDate ?? today}
+          value={laterDate ?? today}
           min={today}
           max={lastExecutionDate(today)}
           onChange={day =>

@@ -95,7 +95,7 @@ const TaxColumns = ({
       </FieldPair>
       {section === 'EL' && (
         <>
-          <Row wrap gap={0} style={{ columnGap: space.sm }}>
+          <Row wrap gap={space.sm} lineGap={0}>
             {IMU_TICKS.map(tick => (
               <Chip
                 key={tick}

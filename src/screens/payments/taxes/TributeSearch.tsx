@@ -5,9 +5,9 @@ import type { F24Section } from '../../../../domain/taxes/f24Row';
 import { searchTributes } from '../../../../domain/taxes/tributeHints';
 import { useLanguage } from '../../../i18n/useLanguage';
 import Badge from '../../components/Badge';
-import Field from '../../components/Field';
 import ListRow, { ROW_INSET } from '../../components/ListRow';
 import Notice from '../../components/Notice';
+import SearchField from '../../components/SearchField';
 
 interface Props {
   section: F24Section;
@@ -22,13 +22,10 @@ const TributeSearch = ({ section, onPick }: Props) => {
 
   return (
     <>
-      <Field
+      <SearchField
         label={t('taxes.row.search')}
         value={search}
         onChangeText={setSearch}
-        inputMode="search"
-        autoCorrect={false}
-        autoFocus
       />
       {hints.length === 0 && <Notice message={t('taxes.row.noHints')} />}
       <View style={styles.hints}>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { formatMobileNumber } from '../../../../domain/identifiers/mobileNumber';
 import type { RecentNumber } from '../../../../domain/topUps/api';
 import { useCustomer } from '../../../hooks/useCustomer';
@@ -21,7 +20,7 @@ const NumberChips = ({ recents, chosen, onChoose }: Props) => {
     labels.set(phone, name ?? labels.get(phone) ?? formatMobileNumber(phone));
 
   return (
-    <Row wrap gap={space.sm} style={styles.chips}>
+    <Row wrap gap={space.sm} lineGap={0}>
       {[...labels].map(([phone, label]) => (
         <Chip
           key={phone}
@@ -35,5 +34,3 @@ const NumberChips = ({ recents, chosen, onChoose }: Props) => {
 };
 
 export default NumberChips;
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

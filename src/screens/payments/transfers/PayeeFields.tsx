@@ -1,18 +1,12 @@
 import Users from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { parseIban } from '../../../../domain/identifiers/iban';
-import { compactCode, inGroupsOfFour } from '../../../../domain/text';
-import { useTheme } from '../../../theme';
+import { inGroupsOfFour } from '../../../../domain/text';
 import FormField from '../../components/FormField';
 import IconButton from '../../components/IconButton';
+import IbanField, { VALIDATED } from '../checkout/IbanField';
 import PayeeSheet, { type Payee } from './PayeeSheet';
 import type { TransferForm } from './useTransferForm';
-
-const COUNTRY_AND_CHECK_DIGITS = 4;
-const IBAN_FITS_FROM_WIDTH = 375;
-const VALIDATE = { shouldValidate: true, shouldTouch: true };
 
 interface Props {
   payment: TransferForm;
@@ -21,25 +15,11 @@ interface Props {
 
 const PayeeFields = ({ payment: { form, account }, ibanError }: Props) => {
   const { t } = useTranslation();
-  const { largeText } = useTheme();
-  const { width } = useWindowDimensions();
   const [choosing, setChoosing] = useState(false);
 
-  /** A whole IBAN is judged at once; one that is still short, only on leaving the field. */
-  function judgeIban(typed: string) {
-    const iban = parseIban(typed);
-    if (iban.ok) form.setValue('iban', inGroupsOfFour(iban.value), VALIDATE);
-    else if (
-      iban.reason !== 'ibanLength' &&
-      compactCode(typed).length > COUNTRY_AND_CHECK_DIGITS
-    ) {
-      form.setValue('iban', typed, VALIDATE);
-    }
-  }
-
   function choose({ name, iban }: Payee) {
-    form.setValue('payeeName', name, VALIDATE);
-    judgeIban(iban);
+    form.setValue('payeeName', name, VALIDATED);
+    form.setValue('iban', inGroupsOfFour(iban), VALIDATED);
     setChoosing(false);
   }
 
@@ -62,18 +42,8 @@ const PayeeFields = ({ payment: { form, account }, ibanError }: Props) => {
           />
         }
       />
-      <FormField
-        control={form.control}
-        name="iban"
-        label="IBAN"
-        dense
-        multiline={largeText || width < IBAN_FITS_FROM_WIDTH}
-        submitBehavior="submit"
-        valid={parseIban(form.watch('iban')).ok}
+      <IbanField
         error={ibanError}
-        onChangeText={judgeIban}
-        autoCapitalize="characters"
-        autoComplete="off"
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('amount')}
       />

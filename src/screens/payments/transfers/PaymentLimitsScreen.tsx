@@ -8,14 +8,15 @@ import { useFormat } from '../../../helper/useFormat';
 import { useGetInstantLimitsQuery } from '../../../store/api/transfers';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import Divider from '../../components/Divider';
+import FactRow from '../../components/FactRow';
 import FormAmountField from '../../components/FormAmountField';
 import Notice from '../../components/Notice';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
-import BankCapsCard from './BankCapsCard';
-import RaiseLimitsStep from './RaiseLimitsStep';
+import DailyCapCard from '../checkout/DailyCapCard';
 import { useLimitsForm } from './useLimitsForm';
 
 const FIELDS = [
@@ -28,19 +29,8 @@ const PaymentLimitsScreen = () => {
   const format = useFormat();
   const errorText = useErrorText();
   const query = useGetInstantLimitsQuery();
-  const { form, saving, raised, submit, finish, abandonRaise } = useLimitsForm(
-    query.data,
-  );
+  const { form, saving, submit } = useLimitsForm(query.data);
   const { isDirty } = form.formState;
-  if (raised)
-    return (
-      <RaiseLimitsStep
-        limits={raised}
-        onRaised={finish}
-        onBack={abandonRaise}
-      />
-    );
-
   const footer = query.data && (
     <>
       {saving.error && (
@@ -61,7 +51,16 @@ const PaymentLimitsScreen = () => {
       <QueryState query={query}>
         {() => (
           <>
-            <BankCapsCard />
+            <DailyCapCard>
+              <Divider />
+              {FIELDS.map(({ name, capCents }) => (
+                <FactRow
+                  key={name}
+                  label={t(`transfers.limits.bank.${name}`)}
+                  value={format.money(capCents)}
+                />
+              ))}
+            </DailyCapCard>
             <Section title={t('transfers.limits.own')}>
               <Card>
                 <Text variant="small" tone="muted">

@@ -2,19 +2,16 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatFigure } from '../../../../domain/money/formatMoney';
 import { lastExecutionDate } from '../../../../domain/payments/limits';
 import { MAX_PURPOSE_LENGTH } from '../../../../domain/transfers/sepaText';
-import { useLanguage } from '../../../i18n/useLanguage';
 import type { ScreenProps } from '../../../navigation/routes';
 import { space } from '../../../theme';
 import Card from '../../components/Card';
 import DateField from '../../components/DateField';
-import FormAmountField from '../../components/FormAmountField';
 import FormField from '../../components/FormField';
 import Notice from '../../components/Notice';
 import SwitchRow from '../../components/SwitchRow';
-import { centsOf } from '../checkout/centsOf';
+import PaymentAmountField from '../checkout/PaymentAmountField';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
 import PayeeFields from './PayeeFields';
 import UnansweredNotice from './UnansweredNotice';
@@ -23,7 +20,6 @@ import { useTransferForm } from './useTransferForm';
 
 const TransferScreen = ({ route, navigation }: ScreenProps<'Transfer'>) => {
   const { t } = useTranslation();
-  const language = useLanguage();
   const transfer = useTransferForm({ route, navigation });
   const {
     payment,
@@ -37,11 +33,6 @@ const TransferScreen = ({ route, navigation }: ScreenProps<'Transfer'>) => {
   const { form } = payment;
   const arrivalText = useArrivalText(executionDate);
 
-  function completeAmount() {
-    const cents = centsOf(form.getValues('amount'));
-    if (cents) form.setValue('amount', formatFigure(cents, language));
-  }
-
   return (
     <PaymentFormScreen
       title={t('transfers.title')}
@@ -51,13 +42,10 @@ const TransferScreen = ({ route, navigation }: ScreenProps<'Transfer'>) => {
       {!!unansweredId && <UnansweredNotice operationId={unansweredId} />}
       <Card>
         <PayeeFields payment={payment} ibanError={ibanError} />
-        <FormAmountField
-          control={form.control}
-          name="amount"
-          label={t('common.amount')}
+        <PaymentAmountField
           error={amountError}
           hint={transfer.amountHint}
-          onBlur={completeAmount}
+
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('purpose')}
         />

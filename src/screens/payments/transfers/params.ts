@@ -1,5 +1,6 @@
 import type { OperationRequest } from '../../../../domain/payments/api';
 import type { PayeeCheck } from '../../../../domain/transfers/api';
+import type { InstantLimits } from '../../../../domain/transfers/instantLimits';
 import type { TransferPayload } from '../../../../domain/transfers/transfer';
 import type { FormParams } from '../checkout/params';
 
@@ -13,4 +14,5 @@ export type TransfersParams = {
     formKey: string;
   };
   PaymentLimits: undefined;
+  RaiseLimits: { limits: InstantLimits };
 };

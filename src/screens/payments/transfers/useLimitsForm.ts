@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { checkedBy } from '../../../../domain/api/schemas';
@@ -38,13 +37,12 @@ const schema = object({
 
 const toLimit = (typed?: string | null) => centsOf(typed ?? '') || null;
 
-/** A lower limit is saved at once; a higher one waits in `raised` for its authorisation. */
+/** A lower limit is saved at once; a higher one goes on to its authorisation. */
 export function useLimitsForm(current: InstantLimits | undefined) {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useAppNavigation();
   const [setLimits, saving] = useSetInstantLimitsMutation();
-  const [raised, setRaised] = useState<InstantLimits>();
 
   const toText = (cents?: number | null) =>
     cents ? formatFigure(cents, language) : '';
@@ -57,26 +55,17 @@ export function useLimitsForm(current: InstantLimits | undefined) {
     },
   });
 
-  function finish() {
-    showToast(t('transfers.limits.saved'), 'success');
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   const submit = form.handleSubmit(async ({ perPayment, perDay }) => {
     const wanted = {
       perPaymentCents: toLimit(perPayment),
       perDayCents: toLimit(perDay),
     };
-    if (current && raisesLimit(current, wanted)) setRaised(wanted);
-    else if (!(await setLimits({ body: wanted })).error) finish();
+    if (current && raisesLimit(current, wanted))
+      return navigation.navigate('RaiseLimits', { limits: wanted });
+    if ((await setLimits({ body: wanted })).error) return;
+    showToast(t('transfers.limits.saved'));
+    if (navigation.isFocused()) navigation.goBack();
   });
 
-  return {
-    form,
-    saving,
-    raised,
-    submit,
-    finish,
-    abandonRaise: () => setRaised(undefined),
-  };
+  return { form, saving, submit };
 }

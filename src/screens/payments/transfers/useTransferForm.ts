@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { checkedBy } from '../../../../domain/api/schemas';
+import type { Day } from '../../../../domain/calendar/days';
 import { parseAmount } from '../../../../domain/money/parseAmount';
 import { compactCode, inGroupsOfFour, tidyText } from '../../../../domain/text';
 import { findInstantLimitBreach } from '../../../../domain/transfers/instantLimits';
@@ -24,7 +25,7 @@ const blank = {
   iban: '',
   amount: '',
   purpose: '',
-  executionDate: '',
+  executionDate: undefined as Day | undefined,
 };
 export type TransferForm = PaymentForm<typeof blank>;
 
@@ -53,15 +54,12 @@ export function useTransferForm({
   const { form, account, draftName } = payment;
   const values = form.watch();
   const amountCents = centsOf(values.amount);
-  const chosenDate = instant ? '' : values.executionDate;
   const limits = usePaymentLimits({
     kind,
     account,
     amountCents,
-    executionDate: chosenDate,
+    executionDate: instant ? undefined : values.executionDate,
   });
-  // A draft's date may have gone by.
-  const executionDate = chosenDate > limits.today ? chosenDate : undefined;
   const ownLimitBreach =
     standing && amountCents > 0
       ? findInstantLimitBreach(standing, amountCents)
@@ -82,7 +80,7 @@ export function useTransferForm({
         kind,
         accountId: account.id,
         amountCents,
-        executionDate,
+        executionDate: limits.laterDate,
         payload,
       },
       check,
@@ -102,7 +100,7 @@ export function useTransferForm({
     payment,
     instant,
     today: limits.today,
-    executionDate: executionDate ?? limits.today,
+    executionDate: limits.laterDate ?? limits.today,
     amountHint: limits.hint,
     amountError: limits.error ?? (ownLimitBreach && errorText(ownLimitBreach)),
     overOwnLimit: !limits.error && !!ownLimitBreach,

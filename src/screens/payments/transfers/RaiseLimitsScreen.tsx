@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import {
-  limitsInForce,
-  type InstantLimits,
-} from '../../../../domain/transfers/instantLimits';
+import { limitsInForce } from '../../../../domain/transfers/instantLimits';
 import { useFormat } from '../../../helper/useFormat';
+import type { ScreenProps } from '../../../navigation/routes';
 import {
   useChallengeInstantLimitsMutation,
   useSetInstantLimitsMutation,
@@ -16,14 +14,13 @@ import FactRow from '../../components/FactRow';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
+import { showToast } from '../../components/toast';
 
-interface Props {
-  limits: InstantLimits;
-  onRaised(): void;
-  onBack(): void;
-}
-
-const RaiseLimitsStep = ({ limits, onRaised, onBack }: Props) => {
+const RaiseLimitsScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'RaiseLimits'>) => {
+  const { limits } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
   const [challenge] = useChallengeInstantLimitsMutation();
@@ -33,13 +30,17 @@ const RaiseLimitsStep = ({ limits, onRaised, onBack }: Props) => {
     requestChallenge: method =>
       challenge({ body: { ...limits, method } }).unwrap(),
     confirm: proof => setLimits({ body: { ...limits, proof } }).unwrap(),
-    onAuthorised: onRaised,
+    onAuthorised() {
+      showToast(t('transfers.limits.saved'));
+      // The form underneath has done its job too.
+      if (navigation.isFocused()) navigation.pop(2);
+    },
   });
 
   return (
     <Screen
       title={t('transfers.limits.title')}
-      onBack={onBack}
+
       footer={
         <AuthorisationButtons
           authorisation={authorisation}
@@ -66,4 +67,4 @@ const RaiseLimitsStep = ({ limits, onRaised, onBack }: Props) => {
   );
 };
 
-export default RaiseLimitsStep;
+export default RaiseLimitsScreen;
