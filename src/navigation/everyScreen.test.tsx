@@ -47,6 +47,7 @@ const PARAMS = {
     request: answers[callName(createOperation)].at(-1).body,
     check: { ...canned(checkPayee), result: 'noMatch' },
   },
+  RaiseLimits: { limits: { perPaymentCents: null, perDayCents: null } },
   TopUp: { kind: 'topUp' },
   Slip: each('kind', 'postalSlip', 'arrowSlip', 'mav', 'rav', 'cbill'),
   F24: { kind: 'f24' },

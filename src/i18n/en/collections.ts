@@ -81,10 +81,8 @@ export const words: typeof italian.words = {
   comingUp: {
     title: 'Coming up',
     about: 'Scheduled payments and RiBa bills',
-    payments_one: '{{count}} payment {{deadline}}',
-    payments_other: '{{count}} payments {{deadline}}',
-    by: 'by {{day}}',
-    byElided: 'by {{day}}',
+    payments_one: '{{count}} payment by {{day}}',
+    payments_other: '{{count}} payments by {{day}}',
     availableNow: 'Available today',
     wouldRemain: 'Would remain',
     next: 'Next payments',

@@ -79,10 +79,8 @@ export const words = {
   comingUp: {
     title: 'In scadenza',
     about: 'Pagamenti programmati e RiBa',
-    payments_one: '{{count}} pagamento {{deadline}}',
-    payments_other: '{{count}} pagamenti {{deadline}}',
-    by: 'entro il {{day}}',
-    byElided: 'entro l’{{day}}',
+    payments_one: '{{count}} pagamento entro {{day, il}}',
+    payments_other: '{{count}} pagamenti entro {{day, il}}',
     availableNow: 'Disponibile oggi',
     wouldRemain: 'Resterebbero',
     next: 'Prossimi pagamenti',

@@ -1,3 +1,4 @@
+import Gauge from 'lucide-react-native/icons/gauge';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Repeat from 'lucide-react-native/icons/repeat-2';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -55,23 +56,32 @@ const PayScreen = () => {
           </View>
         </Section>
       ))}
-      <ComingUpCard />
-      <RowGroup>
-        <ListRow
-          icon={ListChecks}
-          title={t('payments.list.title')}
-          subtitle={t('payments.hub.listDetail')}
-          onPress={() => navigation.navigate('Payments')}
-          chevron
-        />
-        <ListRow
-          icon={Repeat}
-          title={t('quickRepeat.title')}
-          subtitle={t('payments.hub.quickRepeatDetail')}
-          onPress={() => navigation.navigate('QuickRepeats')}
-          chevron
-        />
-      </RowGroup>
+      <Section title={t('payments.hub.manage')}>
+        <ComingUpCard />
+        <RowGroup>
+          <ListRow
+            icon={ListChecks}
+            title={t('payments.list.title')}
+            subtitle={t('payments.hub.listDetail')}
+            onPress={() => navigation.navigate('Payments')}
+            chevron
+          />
+          <ListRow
+            icon={Repeat}
+            title={t('quickRepeat.title')}
+            subtitle={t('payments.hub.quickRepeatDetail')}
+            onPress={() => navigation.navigate('QuickRepeats')}
+            chevron
+          />
+          <ListRow
+            icon={Gauge}
+            title={t('transfers.limits.title')}
+            subtitle={t('payments.hub.limitsDetail')}
+            onPress={() => navigation.navigate('PaymentLimits')}
+            chevron
+          />
+        </RowGroup>
+      </Section>
     </Screen>
   );
 };

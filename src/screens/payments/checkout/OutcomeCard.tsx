@@ -3,6 +3,7 @@ import { explainEnding } from '../../../../domain/checkout/stage';
 import type { Operation } from '../../../../domain/payments/operation';
 import { useFormat } from '../../../helper/useFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
+import AccountFact from '../../accounts/AccountFact';
 import { useAccount } from '../../accounts/useAccount';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
@@ -65,7 +66,15 @@ const OutcomeCard = ({ operation, sending, withFacts }: Props) => {
       )}
       <OperationTimeline operation={operation} />
       <Divider />
-      {withFacts && <KindFacts operation={operation} />}
+      {withFacts && (
+        <>
+          <KindFacts operation={operation} />
+          <AccountFact
+            label={t('accounts.fromAccount')}
+            accountId={operation.accountId}
+          />
+        </>
+      )}
       <ReferenceFacts operation={operation} />
       {account && (
         <FactRow

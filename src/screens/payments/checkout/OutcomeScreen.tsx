@@ -10,9 +10,8 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { outcomeSeen } from '../../../store/checkout';
 import { useAppDispatch } from '../../../store/hooks';
 import Button from '../../components/Button';
-import QueryState from '../../components/QueryState';
+import LoadingScreen from '../../components/LoadingScreen';
 import ResultScreen from '../../components/ResultScreen';
-import Screen from '../../components/Screen';
 import SaveQuickRepeatButton from '../quickRepeat/SaveQuickRepeatButton';
 import CancelPaymentButton from './CancelPaymentButton';
 import { KIND_LOOKS } from './kindLooks';
@@ -54,13 +53,8 @@ const OutcomeScreen = ({ route, navigation }: ScreenProps<'Outcome'>) => {
     if (operation) dispatch(outcomeSeen(operation));
   }, [operation, dispatch]);
 
-  if (!operation) {
-    return (
-      <Screen title={t('payments.outcome.title')}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
-  }
+  if (!operation)
+    return <LoadingScreen title={t('payments.outcome.title')} query={query} />;
 
   const stage = stageNow(operation);
   const shown = stage === 'pending' && eager ? 'sending' : stage;

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { OperationGroup } from '../../../../domain/checkout/api';
+import type { Operation } from '../../../../domain/payments/operation';
+import { useMoneyRefresh } from '../../../hooks/useMoneyRefresh';
 import CalendarArt from '../../../images/CalendarArt';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useListOperationsInfiniteQuery } from '../../../store/api/payments';
@@ -13,6 +15,7 @@ import SkeletonRows from '../../components/SkeletonRows';
 import Text from '../../components/Text';
 import DailyCapCard from './DailyCapCard';
 import OperationRow from './OperationRow';
+import { useFollowedOperation } from './useFollowedOperation';
 
 function useGroup(group: OperationGroup) {
   const query = useListOperationsInfiniteQuery({ query: { group } });
@@ -25,6 +28,13 @@ function useGroup(group: OperationGroup) {
   }));
   return { query, rows };
 }
+
+/** Follows a pending payment, and has the list read again once it has ended. */
+const FollowedRow = ({ operation }: { operation: Operation }) => {
+  const latest = useFollowedOperation(operation.id).data ?? operation;
+  useMoneyRefresh(latest.status);
+  return <OperationRow operation={latest} />;
+};
 
 const PaymentsScreen = ({ navigation }: ScreenProps<'Payments'>) => {
   const { t } = useTranslation();
@@ -74,7 +84,11 @@ const PaymentsScreen = ({ navigation }: ScreenProps<'Payments'>) => {
             </Text>
           )}
           <GroupedRow first={first} last={last}>
-            <OperationRow operation={operation} />
+            {group === 'pending' ? (
+              <FollowedRow operation={operation} />
+            ) : (
+              <OperationRow operation={operation} />
+            )}
           </GroupedRow>
         </>
       )}

@@ -4,6 +4,7 @@ import type { Operation } from '../../../../domain/payments/operation';
 import { useFormat } from '../../../helper/useFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
 import FactRow from '../../components/FactRow';
+import Facts from '../../components/Facts';
 
 interface Props {
   operation: Operation;
@@ -22,9 +23,7 @@ const ReferenceFacts = ({ operation, onCopy }: Props) => {
         value={reference}
         onCopy={onCopy}
       />
-      {providerReferenceFacts(operation, language).map(fact => (
-        <FactRow key={fact.label} {...fact} />
-      ))}
+      <Facts facts={providerReferenceFacts(operation, language)} />
       {feeCents > 0 && status === 'executed' && (
         <FactRow label={t('common.fee')} value={format.money(feeCents)} />
       )}

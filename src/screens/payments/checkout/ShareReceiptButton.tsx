@@ -18,18 +18,14 @@ const ShareReceiptButton = ({ operation }: { operation: Operation }) => {
   const [getReceipt, { isLoading }] = useGetReceiptMutation();
 
   async function share() {
-    try {
-      const file = await getReceipt({
-        params: { id: operation.id },
-        query: { language },
-      }).unwrap();
-      await device.shareFile({
-        ...file,
-        name: receiptName(operation.reference, language),
-      });
-    } catch (error) {
-      showToast(errorText(error), 'error');
-    }
+    const { data: file, error } = await getReceipt({
+      params: { id: operation.id },
+      query: { language },
+    });
+    if (!file) return showToast(errorText(error), 'error');
+    await device
+      .shareFile({ ...file, name: receiptName(operation.reference, language) })
+      .catch(() => showToast(t('common.notShared'), 'error'));
   }
 
   return (

@@ -1,15 +1,12 @@
-import { useEffect, useRef } from 'react';
-import { moneyMoved } from '../../../store/api/api';
+import { useMoneyRefresh } from '../../../hooks/useMoneyRefresh';
 import { paymentsApi, useGetOperationQuery } from '../../../store/api/payments';
-import { useAppDispatch } from '../../../store/hooks';
 import { stageNow } from './stageNow';
 
 export const EAGER_POLL_MS = 1000;
 const PATIENT_POLL_MS = 3000;
 
-/** Asks about a payment for as long as it is pending, and refreshes balances when its money moves. */
+/** Asks about a payment for as long as it is pending, and refreshes balances and lists as it moves on. */
 export function useFollowedOperation(id: string, { eager = false } = {}) {
-  const dispatch = useAppDispatch();
   const input = { params: { id } };
   const { data: known } =
     paymentsApi.endpoints.getOperation.useQueryState(input);
@@ -19,13 +16,6 @@ export function useFollowedOperation(id: string, { eager = false } = {}) {
     skipPollingIfUnfocused: true,
   });
 
-  const funds = known?.funds;
-  const fundsBefore = useRef(funds);
-  useEffect(() => {
-    if (fundsBefore.current && fundsBefore.current !== funds)
-      dispatch(moneyMoved());
-    fundsBefore.current = funds;
-  }, [funds, dispatch]);
-
+  useMoneyRefresh(known && `${known.status}/${known.funds}`);
   return query;
 }

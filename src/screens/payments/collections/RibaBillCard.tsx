@@ -5,7 +5,7 @@ import { space } from '../../../theme';
 import Balance from '../../components/Balance';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
-import FactRow from '../../components/FactRow';
+import Facts from '../../components/Facts';
 import Text from '../../components/Text';
 import RibaBadge from './RibaBadge';
 
@@ -22,9 +22,7 @@ const RibaBillCard = ({ bill }: { bill: RibaBill }) => {
         <RibaBadge bill={bill} />
       </View>
       <Divider />
-      {facts.map(fact => (
-        <FactRow key={fact.label} {...fact} />
-      ))}
+      <Facts facts={facts} />
     </Card>
   );
 };

@@ -10,17 +10,9 @@ export function useUpcomingSummary() {
   return (payments: UpcomingPayment[]) => {
     const last = payments.at(-1);
     if (!last) return t('collections.comingUp.about');
-    const day = format.day(last.date, 'short');
-    // Italian elides its article before "otto" and "undici".
-    const deadline = t(
-      /^(?:8|11)\b/.test(day)
-        ? 'collections.comingUp.byElided'
-        : 'collections.comingUp.by',
-      { day },
-    );
     return t('collections.comingUp.payments', {
       count: payments.length,
-      deadline,
+      day: format.day(last.date, 'short'),
     });
   };
 }

@@ -2,8 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lastExecutionDate } from '../../../../domain/payments/limits';
 import { f24Schema } from '../../../../domain/taxes/f24';
-import { F24_SECTIONS, type F24Row, type F24Section } from '../../../../domain/taxes/f24Row';
-import { balanceCents, findSheetFault, hasCredits } from '../../../../domain/taxes/f24Sheet';
+import {
+  F24_SECTIONS,
+  type F24Row,
+  type F24Section,
+} from '../../../../domain/taxes/f24Row';
+import {
+  balanceCents,
+  findSheetFault,
+  hasCredits,
+} from '../../../../domain/taxes/f24Sheet';
 import { useErrorText } from '../../../helper/useErrorText';
 import { useCustomer } from '../../../hooks/useCustomer';
 import type { ScreenProps } from '../../../navigation/routes';
