@@ -24,6 +24,15 @@ describe('searchTerms', () => {
     );
   });
 
+  test('looks past quotes, commas, special letters and an accent typed as an apostrophe', () => {
+    const terms = searchTerms('“Caffe’ Straße”, Michał');
+    expect(terms.map(({ text }) => text)).toEqual([
+      'caffe',
+      'strasse',
+      'michal',
+    ]);
+  });
+
   test('finds any amount that is pasted as the app shows it', () => {
     const cents = fc.integer({ min: -1e9, max: 1e9 }).filter(Boolean);
     fc.assert(

@@ -2,7 +2,7 @@ import { endpoint } from '../api/endpoint';
 import { cents, day, id, idParams, line, oneOf } from '../api/schemas';
 import { object, string } from '../api/yup';
 import { ACCOUNT_TYPES } from './account';
-import { CATEGORIES } from './categories';
+import { CATEGORIES, categoryNamed } from './categories';
 import { movementSchema } from './movement';
 
 export const createAccount = endpoint({
@@ -30,7 +30,12 @@ export const bookMovement = endpoint({
     amountCents: cents().notOneOf([0]),
     description: line(140),
     counterparty: line(140).optional().nullable(),
-    category: oneOf(CATEGORIES).optional(),
+    // The money has already moved, so another system's label is no reason to refuse it.
+    category: oneOf(CATEGORIES)
+      .optional()
+      .transform((name: unknown) =>
+        typeof name === 'string' ? categoryNamed(name) : (name ?? undefined),
+      ),
     bookingDate: day().optional(),
     valueDate: day().optional(),
   }),

@@ -1,4 +1,5 @@
 import type { Bilingual } from '../language';
+import { foldText } from '../text';
 
 export const CATEGORIES = [
   'income',
@@ -44,3 +45,15 @@ export const CATEGORY_NAMES: Record<Category, Bilingual> = {
   fees: { it: 'Commissioni', en: 'Fees' },
   other: { it: 'Altro', en: 'Other' },
 };
+
+const BY_NAME = new Map(
+  CATEGORIES.flatMap(category =>
+    [category, ...Object.values(CATEGORY_NAMES[category])].map(name => [
+      foldText(name),
+      category,
+    ]),
+  ),
+);
+
+/** By its id or by its name in either language. */
+export const categoryNamed = (name: string) => BY_NAME.get(foldText(name));

@@ -1,10 +1,10 @@
 import { centsToDecimal } from '../money/formatMoney';
+import { MAX_EPC_BYTES } from '../slips/epcCode';
 import { tidyText } from '../text';
+import { MAX_NAME_LENGTH } from '../transfers/sepaText';
 import { utf8Length } from '../utf8Length';
 
 export const MAX_RECEIVE_PURPOSE_LENGTH = 140;
-const MAX_NAME_LENGTH = 70;
-const MAX_CODE_BYTES = 331;
 
 interface Request {
   name: string;
@@ -38,7 +38,7 @@ export function receiveCode({
     .trimEnd();
 
   const fits =
-    utf8Length(text) <= MAX_CODE_BYTES &&
+    utf8Length(text) <= MAX_EPC_BYTES &&
     remittance.length <= MAX_RECEIVE_PURPOSE_LENGTH;
   return fits ? text : null;
 }

@@ -1,3 +1,4 @@
+import { bareWord } from '../matchesSearch';
 import { parseAmount } from '../money/parseAmount';
 import { foldText } from '../text';
 
@@ -22,6 +23,6 @@ function amountsIn(figure: string) {
 
 export const searchTerms = (typed: string): SearchTerm[] =>
   [...foldText(typed).matchAll(TERMS)].map(([word, figure]) => ({
-    text: figure ?? word,
+    text: figure ?? bareWord(word),
     amountsCents: figure ? amountsIn(figure) : [],
   }));

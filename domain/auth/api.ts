@@ -1,10 +1,10 @@
 import { endpoint } from '../api/endpoint';
-import { digits, id, moment, oneOf } from '../api/schemas';
+import { id, moment, oneOf } from '../api/schemas';
 import { object, string, type InferType } from '../api/yup';
 import { customerCode, customerSchema } from '../customers/customer';
 import { LANGUAGES } from '../language';
-import { challengeSchema } from './challenge';
-import { CODE_LENGTH, PASSWORD_MAX_LENGTH } from './rules';
+import { challengeSchema, codeProofSchema } from './challenge';
+import { PASSWORD_MAX_LENGTH } from './rules';
 
 export const credentialsSchema = object({
   customerCode: customerCode(),
@@ -37,10 +37,7 @@ export const verifySignIn = endpoint({
   path: '/v1/auth/verify',
   summary: 'Exchange the one-time code for an access token',
   access: 'public',
-  body: object({
-    challengeId: id(),
-    code: digits(CODE_LENGTH, 'codeFormat').required(),
-  }),
+  body: codeProofSchema,
   response: object({
     accessToken: string().required(),
     expiresAt: moment(),

@@ -19,6 +19,12 @@ export const challengeSchema = object({
 });
 export type Challenge = InferType<typeof challengeSchema>;
 
+/** For what biometrics cannot approve. */
+export const codeProofSchema = object({
+  challengeId: id(),
+  code: digits(CODE_LENGTH, 'codeFormat').required(),
+});
+
 export const proofSchema = object({
   challengeId: id(),
   signature: string().max(1024),

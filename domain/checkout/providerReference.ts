@@ -1,5 +1,5 @@
 import type { Language } from '../language';
-import type { Fact } from '../payments/kindRules';
+import type { Fact } from '../fact';
 import type { Operation } from '../payments/operation';
 
 const OF_OPERATOR = { it: 'Rif. operatore', en: 'Operator’s ref.' };

@@ -1,11 +1,7 @@
 import type { Day } from '../calendar/days';
 import type { Bilingual, Language } from '../language';
 import { KIND_RULES } from '../payments/kinds';
-import {
-  isScheduled,
-  type CommonReason,
-  type Operation,
-} from '../payments/operation';
+import { type CommonReason, type Operation } from '../payments/operation';
 
 /** Where a payment stands, as its customer would put it. */
 export const STAGE_NAMES = {
@@ -24,7 +20,7 @@ export function stageOf(operation: Operation, today: Day): Stage {
   if (status === 'awaitingAuth') return status;
   if (status === 'executed') return returnedAt ? 'returned' : status;
   if (status === 'pending')
-    return isScheduled(operation) || executionDate > today
+    return operation.funds === 'untouched' || executionDate > today
       ? 'scheduled'
       : status;
   return reason === 'cancelled' || !authorisedAt ? 'cancelled' : 'rejected';

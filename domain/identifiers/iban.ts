@@ -1,8 +1,8 @@
 import { countrySpecs } from 'ibantools';
 import { accept, refuse, type Parsed } from '../parsed';
-import { compactCode } from '../text';
 import { mod97CheckDigits } from './checkDigits';
 import { checkLetter } from './checkLetter';
+import { pastedCode } from './pastedCode';
 
 // EPC409-09 v8.0. ibantools knows every layout, but not the five newest members.
 export const SEPA_COUNTRIES = (
@@ -16,7 +16,7 @@ export type IbanFault =
   'required' | 'ibanFormat' | 'ibanLength' | 'ibanChecksum' | 'ibanOutsideSepa';
 
 export function parseIban(typed: string): Parsed<string, IbanFault> {
-  const iban = compactCode(typed).replace(/^IBAN:?|[,;]$/g, '');
+  const iban = pastedCode(typed, /^(?:COD(?:ICE)?)?IBAN/);
   if (iban === '') return refuse('required');
 
   const country = iban.slice(0, 2);

@@ -25,6 +25,7 @@ describe('parseIban', () => {
       'IT32F9999901600000000004711',
     ],
     ['ME25 9990 0000 0000 4711 83', 'ME25999000000000471183'],
+    ['Codice IBAN «ME25999000000000471183».', 'ME25999000000000471183'],
     ['TR779999900000000000004711', 'ibanOutsideSepa'],
     ['IT32F999990160000000000471', 'ibanLength'],
     ['IT7319999901600000000004711', 'ibanFormat'],
@@ -75,6 +76,7 @@ describe('parseIban', () => {
 describe('parseMobileNumber', () => {
   test.each([
     ['(+39) 347/1234567', '+393471234567'],
+    ['Cellulare: 347\u22121234567,', '+393471234567'],
     ['3931234567', '+393931234567'],
     ['02 1234 5678', 'phoneLandline'],
     ['+39 06 12345678', 'phoneLandline'],
@@ -114,6 +116,9 @@ describe('parseTaxCode', () => {
     ['XXYZZW80A01H50MS', 'XXYZZW80A01H50MS'],
     ['XXYZZW00B29H501E', 'XXYZZW00B29H501E'],
     ['IT 00000999995', '00000999995'],
+    ['(C.F. XXYZZW80A01H501A)', 'XXYZZW80A01H501A'],
+    ['P.IVA: IT00000999995', '00000999995'],
+    ['CFRZZW80A01H501A', 'taxCodeChecksum'],
     ['XXYZZW80A01H501B', 'taxCodeChecksum'],
     ['XXYZZW80A35H501Q', 'taxCodeFormat'],
     ['00010999995', 'taxCodeChecksum'],

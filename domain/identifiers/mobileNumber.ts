@@ -1,15 +1,17 @@
 import { accept, refuse, type Parsed } from '../parsed';
-import { compactCode } from '../text';
+import { pastedCode } from './pastedCode';
 
 export type MobileNumberFault =
   'required' | 'phoneFormat' | 'phoneLength' | 'phoneLandline' | 'phoneForeign';
+
+const LABEL = /^(?:TEL(?:EFONO)?|CELL(?:ULARE)?|MOB(?:ILE)?)/;
 
 /** Reads an Italian mobile number into E.164. */
 export function parseMobileNumber(
   typed: string,
 ): Parsed<string, MobileNumberFault> {
-  const number = compactCode(typed)
-    .replace(/^(?:TEL|CELL):?|[()/]/g, '')
+  const number = pastedCode(typed, LABEL)
+    .replace(/[()/]/g, '')
     .replace(/^00/, '+');
   if (number === '') return refuse('required');
   if (!/^\+?\d+$/.test(number)) return refuse('phoneFormat');

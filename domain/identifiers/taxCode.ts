@@ -1,7 +1,7 @@
 import { accept, refuse, type Parsed } from '../parsed';
-import { compactCode } from '../text';
 import { passesLuhn } from './checkDigits';
 import { checkLetter } from './checkLetter';
+import { pastedCode } from './pastedCode';
 
 export type TaxCodeFault =
   'required' | 'taxCodeLength' | 'taxCodeFormat' | 'taxCodeChecksum';
@@ -14,6 +14,9 @@ const PERSON = new RegExp(
   `^[A-Z]{6}${DIGIT}{2}[${MONTH_LETTERS}]${DIGIT}{2}[A-Z]${DIGIT}{3}[A-Z]$`,
 );
 const ORGANISATION = /^(?!0{7})\d{7}(?!000)(?:0\d\d|100|12[01]|888|999)\d$/;
+// A person's code can itself begin with CF or PI.
+const LABEL =
+  /^(?:COD(?:ICE)?FISC(?:ALE)?|PARTITAIVA|(?:CF|PIVA|PI)(?=:|(?:IT)?\d{11}$|.{16}$))/;
 
 const readNumber = (text: string) =>
   Number(
@@ -30,7 +33,7 @@ function birthDateExists(code: string) {
 
 /** Reads a person's codice fiscale, or an organisation's eleven digits. */
 export function parseTaxCode(typed: string): Parsed<string, TaxCodeFault> {
-  const code = compactCode(typed).replace(/^IT(?=\d{11}$)/, '');
+  const code = pastedCode(typed, LABEL).replace(/^IT(?=\d{11}$)/, '');
   if (code === '') return refuse('required');
   if (code.length === 11) {
     if (!ORGANISATION.test(code)) return refuse('taxCodeFormat');

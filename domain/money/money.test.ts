@@ -17,6 +17,11 @@ test.each([
   ['30,-', 3000],
   ['30,', 3000],
   [',5', 50],
+  ['€. 50', 5000],
+  ['€.1.250,00', 125000],
+  ['50 euro.', 5000],
+  ['1.500,-', 150000],
+  ['+€7.50', 750],
 ])('reads %s', (typed, cents) => {
   expect(parseAmount(typed)).toEqual({ ok: true, value: cents });
 });
@@ -25,6 +30,7 @@ test.each([
   [' ', 'required'],
   ['2.750', 'amountAmbiguous'],
   ['2,750', 'amountAmbiguous'],
+  ['€.50', 'amountAmbiguous'],
   ['0,125', 'amountDecimals'],
   ['1.234,567', 'amountDecimals'],
   ['12 50', 'amountFormat'],

@@ -12,8 +12,12 @@ export type AmountFault =
   | 'amountNotPositive'
   | 'amountTooLarge';
 
-const CURRENCY = /^(?:€|euro?) ?| ?(?:€|euros?|eur)$/gi;
+// Italian invoices often put a full stop after the currency: "€. 50,00".
+const CURRENCY = /^(?:€|euro?)(?:\.(?= |\d+[.,]))? ?| ?(?:€|euros?|eur)\.?$/gi;
+// Fifty euros on such an invoice, and fifty cents in English: "€.50".
+const STOP_OR_POINT = /^(?:€|euro?)\.\d+$/i;
 export const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const PLUS = /^\+ ?/;
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED =
   /^([1-9]\d{0,2}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
@@ -32,12 +36,16 @@ export function splitDigits(text: string) {
 
 /** Reads euros in either notation, since a phone's keypad offers only one separator. */
 export function parseAmount(typed: string): Parsed<number, AmountFault> {
-  const text = tidyText(typed.normalize('NFKC'))
+  const written = tidyText(typed.normalize('NFKC')).replace(PLUS, '');
+  const text = written
     .replace(CURRENCY, '')
-    .replace(/^\+ ?|[.,]-$/g, '');
+    .replace(PLUS, '')
+    .replace(/(\.\d{3}),-$/, '$1,00')
+    .replace(/[.,]-$/, '');
   if (text === '') return refuse('required');
   if (/^[-−–]/.test(text)) return refuse('amountNotPositive');
-  if (AMBIGUOUS.test(text)) return refuse('amountAmbiguous');
+  if (AMBIGUOUS.test(text) || STOP_OR_POINT.test(written))
+    return refuse('amountAmbiguous');
 
   const digits = splitDigits(text);
   if (!digits || !/\d/.test(text)) return refuse('amountFormat');

@@ -1,13 +1,8 @@
 import type { Category } from '../accounts/categories';
 import type { Schema } from '../api/yup';
+import type { Fact } from '../fact';
 import type { Bilingual, Language } from '../language';
 import type { Operation } from './operation';
-
-/** One line of Review, and of the receipt. */
-export interface Fact {
-  label: string;
-  value: string;
-}
 
 type Described<Payload, Details> = Pick<
   Operation<Payload, Details>,

@@ -90,7 +90,3 @@ export type Operation<Payload = object, Details = object> = Omit<
 export const totalCents = (
   operation: Pick<Operation, 'amountCents' | 'feeCents'>,
 ) => operation.amountCents + operation.feeCents;
-
-/** Authorised and waiting for its day. */
-export const isScheduled = (operation: Pick<Operation, 'status' | 'funds'>) =>
-  operation.status === 'pending' && operation.funds === 'untouched';

@@ -1,5 +1,5 @@
 import type { Language } from '../language';
-import type { Fact } from './kindRules';
+import type { Fact } from '../fact';
 
 export type FactLine = [
   it: string,

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '../api/errorCodes';
 import type { AnySchema } from '../api/yup';
+import type { Fact } from '../fact';
 import type { Bilingual, Language } from '../language';
 import { formatMoney } from '../money/formatMoney';
 import { formatRate, type Rate } from './rates';
@@ -15,12 +16,6 @@ export interface Misfit {
   field: string;
   code: ErrorCode;
   limitCents?: number;
-}
-
-export interface Fact {
-  label: string;
-  value: string;
-  strong?: boolean;
 }
 
 /** Writes words and figures in one language. */

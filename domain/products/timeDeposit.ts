@@ -1,5 +1,6 @@
 import { id, positiveCents } from '../api/schemas';
 import { object, type InferType } from '../api/yup';
+import type { Fact } from '../fact';
 import { nearestWithin, rangeMisfit } from './amountRange';
 import {
   quoteDeposit,
@@ -11,7 +12,6 @@ import { choices, months, notBelow, offeredCents, rate } from './fields';
 import {
   chosen,
   unlessOffered,
-  type Fact,
   type ProductRules,
   type Terms,
   type Voice,

@@ -1,8 +1,8 @@
 import { endpoint } from '../api/endpoint';
-import { digits, id, idParams, line, listOf, moment } from '../api/schemas';
+import { id, idParams, line, listOf, moment } from '../api/schemas';
 import { object, string, type InferType } from '../api/yup';
-import { challengeSchema } from '../auth/challenge';
-import { CODE_LENGTH, PASSWORD_MAX_LENGTH } from '../auth/rules';
+import { challengeSchema, codeProofSchema } from '../auth/challenge';
+import { PASSWORD_MAX_LENGTH } from '../auth/rules';
 import { customerSchema, newPassword } from '../customers/customer';
 
 export const MAX_ENROLLED_PHONES = 5;
@@ -35,11 +35,6 @@ const enrolledPhoneSchema = object({
 });
 export type EnrolledPhone = InferType<typeof enrolledPhoneSchema>;
 
-const codeProof = {
-  challengeId: id(),
-  code: digits(CODE_LENGTH, 'codeFormat').required(),
-};
-
 export const savePreferences = endpoint({
   method: 'PATCH',
   path: '/v1/me/preferences',
@@ -62,7 +57,7 @@ export const changePassword = endpoint({
   path: '/v1/me/password',
   summary: 'Change the password, ending every other sign-in',
   access: 'customer',
-  body: object({ newPassword: newPassword(), ...codeProof }),
+  body: codeProofSchema.shape({ newPassword: newPassword() }),
 });
 
 export const listEnrolledPhones = endpoint({
@@ -87,7 +82,7 @@ export const enrolPhone = endpoint({
   path: '/v1/me/devices',
   summary: "Enrol a phone's biometric key",
   access: 'customer',
-  body: enrolmentSchema.shape(codeProof),
+  body: enrolmentSchema.concat(codeProofSchema),
   response: enrolledPhoneSchema,
   status: 201,
 });

@@ -13,7 +13,7 @@ export interface EpcCode {
   text: string | null;
 }
 
-const MAX_BYTES = 331;
+export const MAX_EPC_BYTES = 331;
 const UTF_8 = '1';
 
 const LINE_SHAPES = [
@@ -37,7 +37,7 @@ const parseReference = (line: string) =>
 
 /** Reads a request for a SEPA transfer, laid out by EPC069-12. */
 export function readEpcCode(code: string): EpcCode | undefined {
-  if (code.length > MAX_BYTES) return undefined;
+  if (code.length > MAX_EPC_BYTES) return undefined;
   const lines = code.split('\n').map(line => line.trim());
   const [, version, characterSet, , bic, name = '', ...rest] = lines;
   const [ibanLine = '', amountLine, , referenceLine = '', text] = rest;
@@ -46,7 +46,7 @@ export function readEpcCode(code: string): EpcCode | undefined {
     lines.length <= LINE_SHAPES.length &&
     LINE_SHAPES.every((shape, index) => shape.test(lines[index] ?? '')) &&
     (version !== '001' || bic !== '') &&
-    (characterSet !== UTF_8 || utf8Length(code) <= MAX_BYTES);
+    (characterSet !== UTF_8 || utf8Length(code) <= MAX_EPC_BYTES);
   if (!isWellFormed) return undefined;
 
   const iban = parseIban(ibanLine);

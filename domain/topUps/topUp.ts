@@ -6,6 +6,7 @@ import {
   parseMobileNumber,
 } from '../identifiers/mobileNumber';
 import type { KindRules } from '../payments/kindRules';
+import { presentFacts } from '../payments/presentFacts';
 import { operatorId } from './operator';
 
 export const CUTS_CENTS = [500, 1000, 2000, 5000];
@@ -22,11 +23,6 @@ export interface TopUpDetails {
   numberName: string | null;
 }
 
-const WORDS = {
-  it: { number: 'Numero', operator: 'Operatore' },
-  en: { number: 'Number', operator: 'Operator' },
-};
-
 export const topUp: KindRules<TopUpPayload, TopUpDetails> = {
   title: { it: 'Ricarica telefonica', en: 'Phone top-up' },
   category: 'phone',
@@ -41,13 +37,11 @@ export const topUp: KindRules<TopUpPayload, TopUpDetails> = {
           : `${operatorName} top-up`,
     };
   },
-  facts: ({ payload, details }, language) => [
-    {
-      label: WORDS[language].number,
-      value: `+39 ${formatMobileNumber(payload.phone)}`,
-    },
-    { label: WORDS[language].operator, value: details.operatorName },
-  ],
+  facts: ({ payload, details }, language) =>
+    presentFacts(language, [
+      ['Numero', 'Number', `+39 ${formatMobileNumber(payload.phone)}`],
+      ['Operatore', 'Operator', details.operatorName],
+    ]),
   challengePayee: ({ payload, details }) =>
     `${formatMobileNumber(payload.phone)} (${details.operatorName})`,
   destination: ({ phone }) => phone,

@@ -2,6 +2,7 @@ import { DAY_MS } from '../calendar/days';
 import { numericDay } from '../calendar/numericDay';
 import type { Bilingual } from '../language';
 import type { KindRules } from '../payments/kindRules';
+import { presentFacts } from '../payments/presentFacts';
 import { inGroupsOfFour } from '../text';
 import { REJECT_REASONS } from './rejectReasons';
 import { arrivalDay } from './schedule';
@@ -13,10 +14,6 @@ import {
 
 type TransferRules = KindRules<TransferPayload, TransferDetails>;
 
-const ARRIVAL = { it: 'Arrivo previsto', en: 'Expected arrival' };
-const BANK = { it: 'Banca', en: 'Bank' };
-const PURPOSE = { it: 'Causale', en: 'Purpose' };
-
 const transferRules = (title: Bilingual): TransferRules => ({
   title,
   category: 'transfers',
@@ -26,11 +23,11 @@ const transferRules = (title: Bilingual): TransferRules => ({
     description: payload.purpose || title[language],
   }),
   facts: ({ payload, details }, language) =>
-    [
-      { label: 'IBAN', value: inGroupsOfFour(payload.iban) },
-      { label: BANK[language], value: details.bankName ?? '' },
-      { label: PURPOSE[language], value: payload.purpose },
-    ].filter(fact => fact.value),
+    presentFacts(language, [
+      ['IBAN', 'IBAN', inGroupsOfFour(payload.iban)],
+      ['Banca', 'Bank', details.bankName],
+      ['Causale', 'Purpose', payload.purpose],
+    ]),
   // The money follows the IBAN, whatever the name says.
   challengePayee: ({ payload }) => `${payload.payeeName} (${payload.iban})`,
   destination: payload => payload.iban,
@@ -51,7 +48,9 @@ const transfer: TransferRules = {
       : arrivalDay(executionDate);
     return [
       ...standard.facts(payment, language),
-      { label: ARRIVAL[language], value: numericDay(arrival) },
+      ...presentFacts(language, [
+        ['Arrivo previsto', 'Expected arrival', numericDay(arrival)],
+      ]),
     ];
   },
 };

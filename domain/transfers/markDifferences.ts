@@ -1,5 +1,5 @@
 import diff from 'fast-diff';
-import { withoutAccents } from '../text';
+import { inPlainLetters } from '../text';
 import { pairUp } from './names/pairUp';
 import { editDistance } from './names/spelling';
 
@@ -15,7 +15,7 @@ interface PlacedWord {
 }
 
 const fold = (character: string) =>
-  withoutAccents(character).toLowerCase()[0] ?? character;
+  inPlainLetters(character).toLowerCase()[0] ?? character;
 
 const wordsOf = (name: string): PlacedWord[] =>
   [...name.matchAll(/[^\s,]+/g)].map(word => ({

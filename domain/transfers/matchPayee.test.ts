@@ -41,6 +41,9 @@ test.each(
     Verga Guiseppe             | Giuseppe Verga
     Nario Olivo                | Mario Olivo
     Christoph Vogt             | Kristof Vogt
+    Jada Fusco                 | Giada Fusco
+    O. Fusco                   | FUSCO ORESTE
+    Gius. Verga                | Giuseppe Verga
     Anamaria Fusco             | Anna Maria Fusco
     Mimmo Greco                | Domenico Greco
     Lia Angelis                | Lia De Angelis
@@ -52,6 +55,10 @@ test.each(
     Vetri Morro                | Vetri Moro S.r.l.
     Vetri Moro S.p.A.          | Vetri Moro S.r.l.
     Coop. La Rondine           | La Rondine Società Cooperativa Sociale
+    Coperativa La Rondine      | La Rondine Società Cooperativa
+    Ass. Sport. Dil. Aquilone  | Aquilone ASD
+    Moro Soc. a resp. limitata | Moro S.r.l.
+    Amici del Cinema           | Associazione Amici del Cinema APS
     Off. Mecc. Lai             | Officine Meccaniche Lai S.r.l.
     Studio Ing. Olivo          | Studio Avv. Olivo
     Panificio La Spiga         | Panificio La Spiga di Moro Anna
@@ -66,6 +73,10 @@ test.each(
 test.each(
   rows(`
     Alberto Ferraro            | Roberto Ferraro
+    Marco Ferraro              | Mario Ferraro
+    Emma Ferraro               | Gemma Ferraro
+    Maria Ferraro              | Carlo Maria Ferraro
+    Rui Srl                    | Rui Sá
     Ida Ferraro                | Ada Ferraro
     Gianmarco Neri             | Giancarlo Neri
     Maria Teresa Pace          | Maria Luisa Pace
@@ -78,6 +89,7 @@ test.each(
     Rui                        | Rui Sá
     Frau Maria Rita            | Maria Rita Dottore
     Officine Meccaniche Srl    | Officine Meccaniche Lai S.r.l.
+    Associazione Amici         | Associazione Amici del Cinema APS
     Impianti Srl               | Impianti A.G. Srl
     Centro Estetico            | Centro Estetico di Anna Moro
     Ferraro                    | Falegnameria Ferraro S.r.l.

@@ -1,21 +1,7 @@
-import { tidyText, withoutAccents } from '../text';
+import { inPlainLetters, tidyText } from '../text';
 
 export const MAX_NAME_LENGTH = 70;
 export const MAX_PURPOSE_LENGTH = 140;
-
-// Letters that Unicode does not take apart into a base and an accent.
-const LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ħ: 'h',
-  ı: 'i',
-};
 
 const SIGNS: [signs: string, replacement: string][] = [
   ['&', '+'],
@@ -29,17 +15,6 @@ const SIGNS: [signs: string, replacement: string][] = [
 ];
 
 const OUTSIDE_SEPA = /[^a-zA-Z0-9/?:().,'+ -]/gu;
-
-function plainLetter(letter: string) {
-  const small = letter.toLowerCase();
-  const plain = LETTERS[small];
-  if (!plain) return letter;
-  return small === letter ? plain : plain.toUpperCase();
-}
-
-/** Latin letters as a to z. Other alphabets and all signs stay as they are. */
-export const inPlainLetters = (text: string) =>
-  withoutAccents(text).replace(OUTSIDE_SEPA, plainLetter);
 
 /** A text as a SEPA message can carry it. What has no equivalent becomes a full stop. */
 export const toSepaText = (text: string) =>

@@ -2,12 +2,8 @@ import { parsedBy } from '../api/schemas';
 import { object, string, type InferType } from '../api/yup';
 import { parseIban } from '../identifiers/iban';
 import { accept, refuse } from '../parsed';
-import {
-  inPlainLetters,
-  MAX_NAME_LENGTH,
-  MAX_PURPOSE_LENGTH,
-  toSepaText,
-} from './sepaText';
+import { inPlainLetters } from '../text';
+import { MAX_NAME_LENGTH, MAX_PURPOSE_LENGTH, toSepaText } from './sepaText';
 
 /** Refuses a name that would reach the payee's bank as a row of full stops. */
 function parsePayeeName(typed: string) {

@@ -3,6 +3,7 @@ import { bankForTests } from '../../dev/testing/bankForTests';
 import { customerWithHistory } from '../../dev/testing/customerWithHistory';
 import { holdFunds } from '../../dev/testing/holdFunds';
 import * as api from '../../domain/accounts/api';
+import { bookMovement } from '../../domain/accounts/backoffice';
 import { releaseHold } from '../ledger/holds';
 
 const bank = bankForTests({ now: '2027-03-10T10:00:00Z' });
@@ -129,7 +130,7 @@ test.each([1, 2, 5])(
     } while (cursor);
 
     expect(paged.filter(row => row.amountCents !== 700)).toEqual(whole.items);
-expect(new Set(paged.map(row => row.id)).size).toBe(paged.length);
+    expect(new Set(paged.map(row => row.id)).size).toBe(paged.length);
     await Promise.all(holds.map(id => releaseHold(bank.db, id)));
   },
 );
@@ -151,4 +152,20 @@ test('a movement of an own payment has its reference, under either id', async ()
   expect(await read(operation.id)).toEqual({ ...paid, payment });
   expect(await read(deposit.id)).toEqual({ ...deposit, payment: null });
   await expect(read('9'.repeat(30))).rejects.toMatchObject({ status: 404 });
+});
+
+test('a movement is booked whatever another system calls its category', async () => {
+  const { accountId } = await bank.newCustomer();
+  const book = async (amountCents, category) => {
+    const body = { amountCents, category, description: 'Carta' };
+    return (
+      await bank.backoffice.call(bookMovement, {
+        params: { id: accountId },
+        body,
+      })
+    ).category;
+  };
+  expect(await book(-100, 'SPESA')).toBe('groceries');
+  expect(await book(-100, 'pets')).toBe('other');
+  expect(await book(100, 'salary')).toBe('income');
 });

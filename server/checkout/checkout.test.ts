@@ -4,7 +4,7 @@ import { newPayee } from '../../dev/testing/newPayee';
 import { pdfText } from '../../dev/testing/pdfText';
 import { topUpRequest } from '../../dev/testing/topUps';
 import { transferRequest } from '../../dev/transferRequest';
-import { addDays, romeDay } from '../../domain/calendar/days';
+import { addDays, romeDay, romeMoment } from '../../domain/calendar/days';
 import { getReceipt, listOperations } from '../../domain/checkout/api';
 import { createOperation } from '../../domain/payments/api';
 import { inGroupsOfFour } from '../../domain/text';
@@ -107,4 +107,21 @@ test('scheduled payments are paged by their day', async () => {
   expect(
     [...first.items, ...second.items].map(item => item.amountCents),
   ).toEqual([20, 40, 60]);
+});
+
+test('a transfer that is held past the cut-off is listed as scheduled', async () => {
+  bank.clock.set(romeMoment(addDays(romeDay(bank.clock.now()), 1), '20:00'));
+  await bank.sweep();
+  const customer = await bank.newCustomer();
+  const body = await transferRequest(customer, await newPayee(bank), {
+    kind: 'transfer',
+  });
+  const { id } = await customer.authorise(
+    await customer.call(createOperation, { body }),
+  );
+
+  const listed = async group =>
+    (await customer.call(listOperations, { query: { group } })).items;
+  expect(await listed('scheduled')).toMatchObject([{ id, funds: 'held' }]);
+  expect(await listed('pending')).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { romeDay } from '../../domain/calendar/days';
 import * as api from '../../domain/checkout/api';
 import { receiptName } from '../../domain/checkout/receiptName';
 import { findAccount } from '../accounts/accounts';
@@ -11,8 +12,8 @@ import { receiptFor } from './receipt';
 
 export const checkout: Area = {
   routes: [
-    route(api.listOperations, ({ customerId, query }, { db }) =>
-      listOperations(db, customerId, query),
+    route(api.listOperations, ({ customerId, query }, { db, clock }) =>
+      listOperations(db, customerId, query, romeDay(clock.now())),
     ),
 
     route(

@@ -57,24 +57,19 @@ export const passwordRoutes = [
   route(
     api.changePassword,
     async ({ customerId, tokenHash, body }, services) => {
-      const { newPassword, challengeId, code } = body;
+      const { newPassword } = body;
       await spendQuota(services, customerId, PASSWORD_QUOTA);
       const passwordHash = await hashPassword(newPassword);
       const approval = passwordApproval(services, customerId, newPassword);
-      await confirmChallenge(
-        services,
-        approval,
-        { challengeId, code },
-        {
-          async onApproved(tx) {
-            await endSessions(tx, customerId, tokenHash);
-            await tx.run(
-              'update customers set password_hash = $2 where id = $1',
-              [customerId, passwordHash],
-            );
-          },
+      await confirmChallenge(services, approval, body, {
+        async onApproved(tx) {
+          await endSessions(tx, customerId, tokenHash);
+          await tx.run(
+            'update customers set password_hash = $2 where id = $1',
+            [customerId, passwordHash],
+          );
         },
-      );
+      });
     },
   ),
 ];

@@ -72,26 +72,21 @@ export const phoneRoutes = [
   }),
 
   route(api.enrolPhone, async ({ customerId, body }, services) => {
-    const { name, challengeId, code } = body;
+    const { name } = body;
     const key = checkKey(body.publicKey);
     const approval = enrolmentApproval(customerId, name, key);
-    return confirmChallenge(
-      services,
-      approval,
-      { challengeId, code },
-      {
-        async onApproved(tx) {
-          await checkRoomFor(tx, customerId, key);
-          // A phone that missed the reply enrols the same key again.
-          return tx.find<api.EnrolledPhone>(
-            `with replaced as (delete from devices where customer_id = $1 and public_key = $3)
+    return confirmChallenge(services, approval, body, {
+      async onApproved(tx) {
+        await checkRoomFor(tx, customerId, key);
+        // A phone that missed the reply enrols the same key again.
+        return tx.find<api.EnrolledPhone>(
+          `with replaced as (delete from devices where customer_id = $1 and public_key = $3)
            insert into devices (customer_id, name, public_key, created_at) values ($1, $2, $3, $4)
            returning id, name, created_at as enrolled_at`,
-            [customerId, name, key, services.clock.now()],
-          );
-        },
+          [customerId, name, key, services.clock.now()],
+        );
       },
-    );
+    });
   }),
 
   route(api.removeEnrolledPhone, ({ customerId, params }, { db, clock }) =>

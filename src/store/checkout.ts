@@ -1,5 +1,7 @@
+import { romeDay } from '../../domain/calendar/days';
+import { stageOf } from '../../domain/checkout/stage';
 import type { OperationRequest } from '../../domain/payments/api';
-import { isScheduled, type Operation } from '../../domain/payments/operation';
+import type { Operation } from '../../domain/payments/operation';
 import { toFailure } from '../helper/failure';
 import { paymentsApi } from './api/payments';
 import { openDraft } from './drafts';
@@ -67,7 +69,7 @@ export const outcomeSeen =
 
     if (draftName && operation.authorisedAt)
       dispatch(openDraft(draftName)).clear();
-    if (operation.status === 'pending' && !isScheduled(operation))
+    if (stageOf(operation, romeDay(new Date())) === 'pending')
       unseen.save({ operationId });
     else unseen.clear();
   };

@@ -1,13 +1,14 @@
+import { isFormWord, isTradeWord, isTradeWordOrCut } from './genericWords';
 import { GIVEN_NAMES } from './givenNames';
-import { isOrganisation, isTradeWord, withoutLegalForm } from './organisations';
+import { isOrganisation, withoutLegalForm } from './organisations';
 import { pairUp } from './pairUp';
 import { isSpeltAlike } from './spelling';
 import { isTitle } from './titles';
 import { CONJUNCTIONS, isSameWord, wordSet, type Word } from './words';
 
 const LINKING_WORDS = wordSet(`
-  il lo la i gli le l di d del dell della dello dei degli delle da dal al alla per in the of for
-  der die das fur von zum zur de du des les el los las het van
+  il lo la i gli le l di d del dell della dello dei degli delle da dal a al alla per in the of
+  for der die das fur von zum zur de du des les el los las het van
 `);
 
 const SAINT = /^(?:san|sant[aio]?|saint|sankt)$/;
@@ -59,10 +60,14 @@ const LIKENESSES = {
 };
 
 function hasWhatTellsItApart(typedWords: Word[], holderWords: Word[]) {
-  const { pairs, extra, omitted } = pairUp(
+  const { pairs, ...unpaired } = pairUp(
     tellingWords(typedWords),
     tellingWords(holderWords),
     LIKENESSES,
+  );
+  const extra = unpaired.extra.filter(word => !isFormWord(word));
+  const omitted = unpaired.omitted.filter(
+    word => pairs.length < 2 || !isFormWord(word),
   );
   const inFull = pairs.filter(pair => pair.likeness !== 'abbreviated');
   const misspelt = pairs.filter(pair => pair.likeness === 'spelling');
@@ -82,8 +87,8 @@ function hasWhatTellsItApart(typedWords: Word[], holderWords: Word[]) {
   if (extra.length > 0) {
     return (
       isNamed &&
-      isOrganisation(typedWords) &&
-      extra.filter(word => !isTradeWord(word)).length <= 1
+      extra.filter(word => !isTradeWordOrCut(word)).length <=
+        (isOrganisation(typedWords) ? 1 : 0)
     );
   }
   return isNamed || pairs.every(pair => isTradeWord(pair.held));

@@ -53,6 +53,10 @@ function holderParts(words: Word[]) {
   return [...parts.slice(cut), ...parts.slice(0, cut)];
 }
 
+/** "G." or "Gius." for "Giuseppe". */
+const shortens = ({ whole, core }: Part, long: Part) =>
+  (isInitial(whole) || core.dotted) && long.whole.text.startsWith(whole.text);
+
 const LONG_SURNAME = 9;
 
 const likenessesFor = (surname?: Part) => ({
@@ -65,10 +69,8 @@ const likenessesFor = (surname?: Part) => ({
   particle: (typed: Part, held: Part) => isSameWord(typed.core, held.core),
   nickname: (typed: Part, held: Part) =>
     held !== surname && areFormsOfOneName(typed.whole.text, held.whole.text),
-  initial: ({ whole }: Part, held: Part) =>
-    held !== surname &&
-    (isInitial(whole) || isInitial(held.whole)) &&
-    whole.text[0] === held.whole.text[0],
+  initial: (typed: Part, held: Part) =>
+    held !== surname && (shortens(typed, held) || shortens(held, typed)),
 });
 
 /** Needs a given name and the surname, with one difference, two misspellings, or initials. */
@@ -90,8 +92,10 @@ export function isClosePerson(typedWords: Word[], holderWords: Word[]) {
     pairs.find(pair => pair.held === part)?.likeness;
   const [first, second] = holder;
   const lastButOne = holder.at(-2);
+  // People go by a second name, but no Carlo Maria goes by Maria.
+  const mayGoBySecond = isGivenName(second) && second?.whole.text !== 'maria';
   const knowsGivenName =
-    likenessOf(first) || (isGivenName(second) && likenessOf(second) === 'same');
+    likenessOf(first) || (mayGoBySecond && likenessOf(second) === 'same');
   const knowsSurname =
     likenessOf(holder.at(-1)) ||
     (SPANISH_SURNAME.test(lastButOne?.core.text ?? '') &&

@@ -1,3 +1,4 @@
+import { isTradeWord } from './genericWords';
 import { GIVEN_NAMES } from './givenNames';
 import { joinWords, runsFrom, wordSet, type Word } from './words';
 
@@ -16,44 +17,15 @@ const LEGAL_FORMS = wordSet(`
   sociedadlimitada sociedadanonima sociedadcooperativa lda limitada unipessoal bv nv vof vzw bvba
   beslotenvennootschap naamlozevennootschap ltd limited plc llp llc inc cic publiclimitedcompany
   ab aktiebolag as asa oy oyj osakeyhtio spzoo spolkazograniczonaodpowiedzialnoscia sro kft zrt
-  doo ood eood uab sia ou
+  doo ood eood uab sia ou ssa se ek og kgaa gesmbh sau sll dac clg
 `);
 
 // Those that begin no surname.
 const ARTICLES = wordSet('il gli les the');
 
-const AFTER_A_FORM = wordSet('di onlus ets societa soc');
+const AFTER_A_FORM = wordSet('di onlus ets societa soc ab');
 
 const ALSO_SURNAMES = wordSet('sa spa sas sia ou ong coop as asa oy doo');
-
-/** Words that say what an organisation does, and not which one it is. */
-const TRADE_WORDS = wordSet(`
-  agenzia agricola agricolo agriturismo albergo alimentari ambulatorio amici architettura
-  arredamenti artigiana assicurazioni associati associato associazione autofficina autoscuola
-  autotrasporti azienda banca bar biologica birrificio bottega caffe calzaturificio cantina
-  cantine carrozzeria cartoleria caseificio centro ceramiche cinema circolo clinica club comitato
-  commerciale commercialisti compagnia comprensivo comune comunita condominio consorzio
-  consulenza consulting costruzioni culturale dentistico dilettantistica distribuzione ditta edile
-  edilizia editrice edizioni elettrica elettrici energia ente estetico falegnameria farmacia fattoria
-  federazione ferramenta figli flli fondazione forniture frantoio fratelli funebre funebri
-  gelateria gioielleria group gruppo holding hotel idraulica immobiliare impianti impresa
-  industria industriale industrie ingegneria intl international internazionale istituto italia italiana
-  laboratorio lavanderia legale libreria logistica macelleria meccanica meccaniche molino
-  musicale nazionale notarile odontoiatrico officina officine oleificio onoranze osteria ottica
-  palestra panificio parrocchia pasticceria pastificio pizzeria polisportiva pulizie ristorante
-  ristorazione salumificio sartoria scuola service servizi sistemi soluzioni sportiva sportivo
-  studio tabaccheria teatro tecnico termoidraulica tipografia trasporti trattoria unione
-  universita veterinaria vetreria viaggi vivai vivaio volontari volontariato
-  apotheke autohaus backerei bau brauerei druckerei gasthof gebruder gemeinde gesellschaft
-  handels metzgerei praxis schreinerei sohne stadtwerke stiftung tischlerei verein verlag weingut
-  association atelier ateliers boulangerie cabinet compagnie domaine editions etablissements
-  fondation freres garage librairie pharmacie restaurant societe transports
-  asociacion associacao bodegas construcciones fundacao fundacion hermanos panaderia talleres
-  transportes bakkerij stichting vereniging fundacja brothers company engineering foundation
-  services solutions systems technologies trading transport
-`);
-
-export const isTradeWord = (word: Word) => TRADE_WORDS.has(word.text);
 
 export function withoutLegalForm(words: Word[]) {
   const kept: Word[] = [];

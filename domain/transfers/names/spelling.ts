@@ -1,3 +1,4 @@
+import { GIVEN_NAMES } from './givenNames';
 import { isSameWord, type Word } from './words';
 
 /** Letters added, dropped, changed or swapped with a neighbour, to get from one to the other. */
@@ -32,18 +33,20 @@ export function editDistance(one: string, other: string) {
 
 const SOUNDS: [RegExp, string][] = [
   [/ph/g, 'f'],
-  [/sch|sz/g, 's'],
+  [/sch|sz|sci(?=[aeou])/g, 's'],
   [/dt/g, 't'],
-  [/e?au(?:lt|d|t|x)?$/, 'o'],
+  [/e?au(?:(?:lt|d|t|x)?$|(?=t))/, 'o'],
   [/x/g, 'ks'],
   [/cz|[cq]/g, 'k'],
   [/t?z/g, 's'],
-  [/[jy]/g, 'i'],
+  [/gi(?=[aeou])|g(?=e)|d?j|y/g, 'i'],
   [/[vw]/g, 'f'],
   [/h/g, ''],
   [/gli/g, 'li'],
-  [/ei/g, 'ai'],
-  [/ou/g, 'u'],
+  [/gn/g, 'ni'],
+  [/[ae]ie?/g, 'ai'],
+  [/o[ou]/g, 'u'],
+  [/ee(?=.)/g, 'i'],
   [/(.)\1+/g, '$1'],
 ];
 
@@ -70,6 +73,12 @@ function isOneSlip(one: string, other: string) {
   );
 }
 
+/** Marco is Mario's brother rather than a slip. The scheme counts Maria for Mario as close. */
+const areTwoGivenNames = (one: string, other: string) =>
+  GIVEN_NAMES.has(one) &&
+  GIVEN_NAMES.has(other) &&
+  !(one.startsWith(other.slice(0, -1)) && other.startsWith(one.slice(0, -1)));
+
 const LONG_WORD = 7;
 
 function isMisspelling(one: string, other: string) {
@@ -79,6 +88,7 @@ function isMisspelling(one: string, other: string) {
     return false;
   if (Math.abs(one.length - other.length) > 3) return false;
   if (soundOf(one) === soundOf(other)) return true;
+  if (areTwoGivenNames(one, other)) return false;
 
   const distance = editDistance(one, other);
   if (distance === 1) return isOneSlip(one, other);

@@ -8,7 +8,7 @@ const ABBREVIATIONS = wordSet(`
 
 // Without their full stop, or after the name, these may be part of it.
 const LEADING_ABBREVIATIONS = wordSet(`
-  on sen gen col not gent mons rev sr hr fr mag med ir drs mw mgr inz lic eng ind per
+  on sen gen col not gent mons rev sr hr fr mag med rer nat ir drs mw mgr inz lic eng ind per
 `);
 
 // Some are surnames too, so they are never dropped from a holder's name.

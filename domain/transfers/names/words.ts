@@ -1,5 +1,4 @@
-import { tidyText } from '../../text';
-import { inPlainLetters } from '../sepaText';
+import { inPlainLetters, tidyText } from '../../text';
 
 export interface Word {
   /** In lower case and without accents: "muller". */

@@ -4,7 +4,7 @@ import {
   exampleLoan,
   personalLoan,
 } from '../../../domain/products/personalLoan';
-import type { Fact } from '../../../domain/products/productRules';
+import type { Fact } from '../../../domain/fact';
 import type { Offers, Product } from '../../../domain/products/products';
 import { basisPoints, rateOf } from '../../../domain/products/rates';
 import { useFormat } from '../../helper/useFormat';

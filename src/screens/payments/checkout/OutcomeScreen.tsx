@@ -4,7 +4,6 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { stands } from '../../../../domain/checkout/stage';
-import { isScheduled } from '../../../../domain/payments/operation';
 import { useFormat } from '../../../helper/useFormat';
 import type { ScreenProps } from '../../../navigation/routes';
 import { outcomeSeen } from '../../../store/checkout';
@@ -90,7 +89,7 @@ const OutcomeScreen = ({ route, navigation }: ScreenProps<'Outcome'>) => {
               needsNetwork
             />
           )}
-          {isScheduled(operation) && (
+          {stage === 'scheduled' && (
             <CancelPaymentButton operation={operation} />
           )}
           <Button {...leave} variant={unpaid ? 'outlined' : 'primary'} />
