@@ -5,8 +5,7 @@ import type * as backoffice from '../../domain/collections/backoffice';
 import type { DirectDebit, Mandate } from '../../domain/collections/mandate';
 import type { Queries } from '../database/database';
 import { Problem } from '../http/Problem';
-import { tryHold } from '../ledger/holds';
-import { post } from '../ledger/post';
+import { debitIfCovered } from '../ledger/debitIfCovered';
 import type { Services } from '../services';
 import { DEBIT_COLUMNS, MANDATE_COLUMNS } from './mandates';
 
@@ -21,20 +20,14 @@ async function charge(
 ): Promise<DirectDebit['refusal']> {
   if (mandate.status === 'revoked') return 'mandateRevoked';
   const { accountId, category, creditor: counterparty } = mandate;
-  const movement = { accountId, category, counterparty, description };
-  if (!(await tryHold(tx, { ...movement, id, amountCents, at })))
-    return 'insufficientFunds';
-  await post(tx, {
+  const collected = await debitIfCovered(tx, {
     key: `directDebit:${id}`,
     at,
     bookingDate: date,
-    holdId: id,
-    legs: [
-      { ...movement, amountCents: -amountCents },
-      { bankAccount: 'directDebits', amountCents },
-    ],
+    movement: { accountId, category, counterparty, description },
+    credits: [{ bankAccount: 'directDebits', amountCents }],
   });
-  return null;
+  return collected ? null : 'insufficientFunds';
 }
 
 async function decide(

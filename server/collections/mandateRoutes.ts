@@ -7,7 +7,7 @@ import type { Queries } from '../database/database';
 import { Problem } from '../http/Problem';
 import { route } from '../http/route';
 import { collectDirectDebit } from './collectDirectDebit';
-import { findHolderId } from './findHolderId';
+import { findPayerId } from './findPayerId';
 import { DEBIT_COLUMNS, MANDATE_COLUMNS } from './mandates';
 
 const findMandate = (db: Queries, customerId: string, mandateId: string) =>
@@ -44,7 +44,7 @@ export const mandateRoutes = [
       if (revoked)
         await audit(tx, {
           at,
-          action: 'mandateRevoked',
+          action: 'mandate revoked',
           subject: params.id,
           customerId,
         });
@@ -58,7 +58,7 @@ export const mandateRoutes = [
          category, signed_on)
        values ($1, $2, $3, $4, $5, $6, $7) on conflict do nothing returning ${MANDATE_COLUMNS}`,
       [
-        await findHolderId(db, body.accountId),
+        await findPayerId(db, body.accountId),
         body.accountId,
         body.creditor,
         body.creditorId,

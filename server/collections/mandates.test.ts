@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { bankForTests } from '../../dev/testing/bankForTests';
 import { signMandate } from '../../dev/testing/bills';
+import { createAccount } from '../../domain/accounts/backoffice';
 import {
   getMandate,
   listMandates,
@@ -69,4 +70,14 @@ test('nobody else sees or revokes a mandate', async () => {
   expect((await anna.call(listMandates)).items).toMatchObject([
     { status: 'active' },
   ]);
+});
+
+test('no creditor can draw on a time deposit', async () => {
+  const anna = await bank.newCustomer();
+  const deposit = await bank.backoffice.call(createAccount, {
+    body: { customerId: anna.id, type: 'timeDeposit' },
+  });
+  await expect(
+    signMandate(bank, { ...anna, accountId: deposit.id }),
+  ).rejects.toMatchObject({ code: 'accountCannotPay' });
 });

@@ -5,7 +5,7 @@ import type { RibaBill } from '../../domain/collections/riba';
 import { audit } from '../audit';
 import { Problem } from '../http/Problem';
 import { route } from '../http/route';
-import { findHolderId } from './findHolderId';
+import { findPayerId } from './findPayerId';
 import { BILL_COLUMNS, lockBill, requireDue } from './ribaBills';
 
 export const ribaRoutes = [
@@ -31,7 +31,7 @@ export const ribaRoutes = [
       ]);
       await audit(tx, {
         at,
-        action: 'ribaRefused',
+        action: 'RiBa bill refused',
         subject: bill.id,
         customerId,
       });
@@ -46,7 +46,7 @@ export const ribaRoutes = [
        values ($2, $3, $4, $5, $6, $7, $8, $9) on conflict do nothing returning ${BILL_COLUMNS}`,
       [
         romeDay(clock.now()),
-        await findHolderId(db, body.accountId),
+        await findPayerId(db, body.accountId),
         body.accountId,
         body.number,
         body.creditor,

@@ -12,7 +12,6 @@ import { pageById } from '../database/pageById';
 import { Problem } from '../http/Problem';
 import { route } from '../http/route';
 import { sha256 } from '../sha256';
-import { readMoment } from './readMoment';
 
 // Every phone draws these two, and neither can carry a script as an SVG can.
 const IMAGE_TYPES = [
@@ -112,7 +111,7 @@ export const articleRoutes = [
       image.content,
       image.mediaType,
       sha256(image.content).toString('hex'),
-      readMoment('publishedAt', article.publishedAt),
+      article.publishedAt,
       clock.now(),
     ]);
   }),

@@ -6,7 +6,6 @@ import {
 import type { ServiceNotice } from '../../domain/content/serviceNotice';
 import { Problem } from '../http/Problem';
 import { route } from '../http/route';
-import { readMoment } from './readMoment';
 
 export const serviceNoticeRoutes = [
   route(listServiceNotices, async ({ query }, { db, clock }) => ({
@@ -18,8 +17,8 @@ export const serviceNoticeRoutes = [
   })),
 
   route(publishServiceNotice, async ({ params, body }, { db, clock }) => {
-    const startsAt = readMoment('startsAt', body.startsAt) ?? clock.now();
-    const endsAt = readMoment('endsAt', body.endsAt);
+    const startsAt = new Date(body.startsAt ?? clock.now());
+    const endsAt = body.endsAt && new Date(body.endsAt);
     if (endsAt && endsAt <= startsAt)
       throw Problem.at('endsAt', 'periodReversed');
     await db.run(

@@ -1,4 +1,5 @@
 import type { ChallengeMethod, Proof } from '../../domain/auth/challenge';
+import { romeDay } from '../../domain/calendar/days';
 import { isEstimateStale } from '../../domain/investments/estimate';
 import { describeQuantity } from '../../domain/investments/quantity';
 import type { Language } from '../../domain/language';
@@ -14,6 +15,7 @@ import { placeHold } from '../ledger/holds';
 import type { Services } from '../services';
 import { dropUnauthorised } from './endOrder';
 import { FOLLOW_LEASE_MS, followOrder } from './followOrder';
+import { findTradedInstrument } from './instruments';
 import { findOrder, movementOf, unitsOf, type OwnedOrder } from './orders';
 import { holdUnits } from './positions';
 
@@ -53,6 +55,8 @@ function approvalFor(order: OwnedOrder, now: Date): Approval {
 /** The status, the hold and the job commit together or not at all. */
 async function submit(tx: Queries, order: OwnedOrder, now: Date) {
   const { id, customerId, maxCents } = order;
+  // It may have been suspended since the estimate.
+  await findTradedInstrument(tx, order.positionIsin, romeDay(now));
   const wasOpen = await tx.run(
     `update orders set status = 'submitted', submitted_at = $2, next_attempt_at = $3
      where id = $1 and status = 'awaitingAuth'`,

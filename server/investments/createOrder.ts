@@ -4,7 +4,6 @@ import { romeDay, type Day } from '../../domain/calendar/days';
 import {
   estimateOrder,
   findOrderFault,
-  isTraded,
 } from '../../domain/investments/estimate';
 import type { OrderRequest } from '../../domain/investments/order';
 import { findQuantityFault } from '../../domain/investments/quantity';
@@ -14,7 +13,7 @@ import { Problem } from '../http/Problem';
 import { newReference } from '../reference';
 import type { Services } from '../services';
 import { sha256 } from '../sha256';
-import { findInstrument } from './instruments';
+import { findTradedInstrument } from './instruments';
 import { findOrder, type OwnedOrder } from './orders';
 import { listPositions } from './positions';
 
@@ -30,8 +29,7 @@ async function checkedEstimate(
   today: Day,
 ) {
   const account = await findPayingAccount(db, customerId, body.accountId);
-  const instrument = await findInstrument(db, body.positionIsin);
-  if (!isTraded(instrument, today)) throw new Problem('instrumentNotTraded');
+  const instrument = await findTradedInstrument(db, body.positionIsin, today);
   const quantityFault = findQuantityFault(
     instrument.instrumentType,
     body.quantity,

@@ -23,6 +23,16 @@ export const findInstrument = (db: Queries, isin: string) =>
     [isin],
   );
 
+export async function findTradedInstrument(
+  db: Queries,
+  isin: string,
+  today: Day,
+) {
+  const instrument = await findInstrument(db, isin);
+  if (!isTraded(instrument, today)) throw new Problem('instrumentNotTraded');
+  return instrument;
+}
+
 export async function listTradedInstruments(db: Queries, today: Day) {
   const instruments = await db.all<Instrument>(
     `select ${COLUMNS} from priced_instruments where tradable order by name`,

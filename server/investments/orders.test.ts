@@ -230,3 +230,22 @@ test('an old estimate cannot be authorised', async () => {
     code: 'orderExpired',
   });
 });
+
+test('an instrument that is suspended after the estimate is not bought', async () => {
+  const fund = await newInstrument(bank);
+  const anna = await newInvestor(bank);
+  const order = await anna.call(api.createOrder, {
+    body: {
+      accountId: anna.accountId,
+      positionIsin: fund.isin,
+      side: 'buy',
+      quantity: '3',
+    },
+  });
+  await bank.db.run('update instruments set tradable = false where isin = $1', [
+    fund.isin,
+  ]);
+  expect(await authoriseTogether(anna, [order])).toEqual([
+    'instrumentNotTraded',
+  ]);
+});

@@ -1,14 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, romeDay } from '../../domain/calendar/days';
 import type { Language } from '../../domain/language';
 import { voiceOf } from '../../domain/products/productRules';
 import type { Queries } from '../database/database';
+import { eachApart } from '../jobs/eachApart';
 import type { Sweep } from '../jobs/sweeps';
-import { tryHold } from '../ledger/holds';
-import { post } from '../ledger/post';
+import { debitIfCovered } from '../ledger/debitIfCovered';
 
 interface DueInstalment {
-  applicationId: string;
+  /** The loan's application. */
+  id: string;
   number: number;
   accountId: string;
   principalCents: number;
@@ -19,7 +19,7 @@ interface DueInstalment {
 }
 
 async function collect(tx: Queries, due: DueInstalment, at: Date) {
-  const { applicationId, number, accountId, months } = due;
+  const { id: applicationId, number, accountId, months } = due;
   const oldest = await tx.first<{ number: number }>(
     `select number from instalments where application_id = $1 and paid_at is null
      order by number limit 1 for update`,
@@ -27,8 +27,7 @@ async function collect(tx: Queries, due: DueInstalment, at: Date) {
   );
   if (oldest?.number !== number) return;
 
-  const amountCents = due.principalCents + due.interestCents + due.feeCents;
-  const debit = {
+  const movement = {
     accountId,
     description: voiceOf(due.language).say(
       `Rata ${number} di ${months} del prestito`,
@@ -36,20 +35,18 @@ async function collect(tx: Queries, due: DueInstalment, at: Date) {
     ),
     category: 'loans',
   } as const;
-  const holdId = randomUUID();
-  if (!(await tryHold(tx, { ...debit, id: holdId, amountCents, at }))) return;
-
-  await post(tx, {
+  const collected = await debitIfCovered(tx, {
     key: `instalment:${applicationId}:${number}`,
     at,
-    holdId,
-    legs: [
-      { ...debit, amountCents: -amountCents },
+    movement,
+    credits: [
       { bankAccount: 'loans', amountCents: due.principalCents },
       { bankAccount: 'interest', amountCents: due.interestCents },
       { bankAccount: 'fees', amountCents: due.feeCents },
     ],
   });
+  if (!collected) return;
+
   await tx.run(
     'update instalments set paid_at = $3 where application_id = $1 and number = $2',
     [applicationId, number, at],
@@ -60,9 +57,10 @@ async function collect(tx: Queries, due: DueInstalment, at: Date) {
 export const collectInstalments: Sweep = {
   name: 'collectInstalments',
   everyMs: MINUTE_MS,
-  async run({ db, clock }) {
+  async run(services) {
+    const { db, clock } = services;
     const due = await db.all<DueInstalment>(
-      `select instalments.*, language, params -> 'months' as months
+      `select instalments.*, application_id as id, language, params -> 'months' as months
        from instalments join applications on applications.id = application_id
        join accounts on accounts.id = account_id
        where paid_at is null and due_on <= $1
@@ -70,7 +68,6 @@ export const collectInstalments: Sweep = {
        order by due_on`,
       [romeDay(clock.now())],
     );
-    for (const instalment of due)
-      await db.transaction(tx => collect(tx, instalment, clock.now()));
+    await eachApart(services, due, collect);
   },
 };

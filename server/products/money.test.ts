@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { publishOffers } from '../../dev/demo/offers';
 import { applyAndSign, readyToSign } from '../../dev/signAsCustomer';
 import { bankForTests } from '../../dev/testing/bankForTests';
+import { jamRow } from '../../dev/testing/jamRow';
 import { listAccounts } from '../../domain/accounts/api';
 import { createOperation } from '../../domain/payments/api';
 import {
@@ -36,6 +37,32 @@ describe('a time deposit', () => {
     accountId,
     amountCents: 1_000_000,
     months: 12,
+  });
+
+  test('that cannot be repaid holds up no other', async () => {
+    async function saver() {
+      const customer = await bank.newCustomer({ balanceCents: 1_000_000 });
+      const signed = await applyAndSign(
+        customer,
+        'timeDeposit',
+        termsFor(customer),
+      );
+      return { customer, deposit: await decide(signed, 'approved') };
+    }
+    const [stuck, next] = [await saver(), await saver()];
+    const mend = await jamRow(
+      bank,
+      'deposits',
+      'application_id',
+      stuck.deposit.id,
+    );
+
+    const matured = '2028-02-01T10:00:00Z';
+    const repaidCents = await balanceAt(matured, next.customer);
+    expect(repaidCents).toBeGreaterThan(1_000_000);
+    expect(await balanceAt(matured, stuck.customer)).toBe(0);
+    await mend();
+    expect(await balanceAt(matured, stuck.customer)).toBe(repaidCents);
   });
 
   test('is held from signing, cannot pay, and returns once with its net interest', async () => {

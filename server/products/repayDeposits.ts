@@ -2,6 +2,7 @@ import { MINUTE_MS, romeDay, type Day } from '../../domain/calendar/days';
 import type { Language } from '../../domain/language';
 import { voiceOf } from '../../domain/products/productRules';
 import type { Queries } from '../database/database';
+import { eachApart } from '../jobs/eachApart';
 import type { Sweep } from '../jobs/sweeps';
 import { post } from '../ledger/post';
 import { legsWithBank } from './legsWithBank';
@@ -17,7 +18,7 @@ interface Deposit {
   language: Language;
 }
 
-async function repay(tx: Queries, id: string, at: Date) {
+async function repay(tx: Queries, { id }: { id: string }, at: Date) {
   const deposit = await tx.first<Deposit>(
     `update deposits set repaid_at = $2 from applications
      where id = application_id and id = $1 and repaid_at is null
@@ -67,12 +68,12 @@ async function repay(tx: Queries, id: string, at: Date) {
 export const repayDeposits: Sweep = {
   name: 'repayDeposits',
   everyMs: MINUTE_MS,
-  async run({ db, clock }) {
+  async run(services) {
+    const { db, clock } = services;
     const matured = await db.all<{ id: string }>(
       'select application_id as id from deposits where repaid_at is null and matures_on <= $1',
       [romeDay(clock.now())],
     );
-    for (const { id } of matured)
-      await db.transaction(tx => repay(tx, id, clock.now()));
+    await eachApart(services, matured, repay);
   },
 };

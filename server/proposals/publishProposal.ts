@@ -16,7 +16,6 @@ export async function publishProposal(
 ) {
   const now = clock.now();
   const createdAt = new Date(body.createdAt ?? now);
-  if (!(createdAt.getTime() > 0)) throw Problem.at('createdAt', 'dateInvalid');
   if (createdAt > now) throw Problem.at('createdAt', 'dateInFuture');
   if (body.expiresAt < romeDay(createdAt))
     throw Problem.at('expiresAt', 'dateInPast');
