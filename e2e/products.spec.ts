@@ -142,6 +142,15 @@ test('a resumed deposit with new terms has new documents, and survives a lost an
     available: 300_000,
     accounting: 800_000,
   });
+
+  await phone.tap('Back');
+  await phone.tap('Home');
+  await phone.tap('Hide amounts');
+  await phone.tap('Shop');
+  await phone.tap('Your applications');
+  await phone.tap('€•••• over 12 months');
+  await expect(phone.text('2.25%')).toBeVisible();
+  await expect(phone.text('€5,0')).toBeHidden();
 });
 
 test('a card and an account are applied for, and the approved account can be opened', async ({

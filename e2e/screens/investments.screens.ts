@@ -17,8 +17,9 @@ tour('portfolio', async ({ phone, t, shot }) => {
   await phone.tap(greenBtp.name);
   await shot('position');
   await phone.tap(t('investments.action.sell'));
-  await phone.fill({ [t('investments.form.quantity.govBond')]: '1500' });
-  await phone.tap(t('common.continue'));
+  const nominal = phone.field(t('investments.form.quantity.govBond'));
+  await nominal.fill('1500');
+  await nominal.blur();
   await shot('sale-refused');
 });
 
@@ -81,5 +82,6 @@ tour('one large position, offline', async ({ phone, bank, t, shot }) => {
   await phone.goOffline();
   await shot('offline');
   await phone.tap(name);
+  await expect(phone.text(t('investments.position.avgPrice'))).toBeVisible();
   await shot('position-offline');
 });

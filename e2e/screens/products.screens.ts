@@ -134,4 +134,10 @@ tour('interrupted signing', async ({ bank, phone, t, language, shot }) => {
     phone.text(t('signatures.stillToOpen', { count: 2 })),
   ).toBeVisible();
   await publishOffers(bank.backoffice);
+
+  await phone.tap(t('products.discard.action'));
+  await shot('discard');
+  await phone.tap(t('common.delete'));
+  await expect(phone.text(t('products.discard.done'))).toBeVisible();
+  expect((await customer.call(listApplications)).items).toEqual([]);
 });

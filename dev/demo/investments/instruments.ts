@@ -73,7 +73,7 @@ export const DEMO_INSTRUMENTS = {
   }),
   bankBond: instrument(6, {
     instrumentType: 'bankBond',
-    name: 'Limpida Comunità 2033',
+    name: 'Limpida Social 2033',
     riskLevel: 3,
     bond: { couponRate: '3.1', couponsPerYear: 1, maturityDate: '2033-06-15' },
     course: { from: '100', to: '99.62', swing: 0.0012 },

@@ -4,7 +4,7 @@ export const words: typeof italian.words = {
   title: 'Investments',
   proposals: 'Proposals',
   sincePurchase: '{{gain}} since purchase',
-  offline: 'You are offline. Last updated {{moment}}',
+  offline: 'You are offline. Figures as of {{moment}}',
   allocation: 'Portfolio allocation',
   positions: 'Positions',
   types: {

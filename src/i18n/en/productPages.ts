@@ -39,7 +39,7 @@ export const productPages: typeof italian.productPages = {
       title: 'No fees',
       detail: 'Opening, keeping and closing it are free',
     },
-    conditions: 'Rates',
+    conditions: 'Rates and amounts',
     start: 'Work out your interest',
     approved:
       'Your deposit is running. At maturity it returns to your account with its interest.',
@@ -66,7 +66,7 @@ export const productPages: typeof italian.productPages = {
     approved: 'Your card and its PIN will come by post, in separate envelopes.',
   },
   personalLoan: {
-    tagline: 'We give your plans credit',
+    tagline: 'Credit for the plans you believe in',
     pitch:
       'Panels on the roof, a course, a new bike. Choose the amount and the term, and see every cost at once.',
     first: {

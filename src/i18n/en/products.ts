@@ -62,7 +62,7 @@ export const words: typeof italian.words = {
     totalDue: 'Total due',
     schedule: 'Repayment schedule',
     numbered: 'Instalment {{number}}',
-    split: 'Principal {{principal}} · Interest {{interest}}',
+    split: 'Principal {{principal}} · Interest\u00a0{{interest}}',
     remaining: 'Still to repay',
     paid: 'Instalments paid',
     next: 'Next instalment',

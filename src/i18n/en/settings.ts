@@ -50,7 +50,7 @@ export const words: typeof italian.words = {
     current: 'Current password',
     new: 'New password',
     repeated: 'Repeat new password',
-    hint: 'At least 8 characters. A phrase you use nowhere else is best.',
+    hint: 'At least 8 characters. Use it nowhere else.',
     next: 'We’ll text you a code to confirm the change.',
     confirmTitle: 'Confirm your new password',
     confirmMessage:

@@ -2,7 +2,7 @@ export const words = {
   title: 'Investimenti',
   proposals: 'Proposte',
   sincePurchase: '{{gain}} dall’acquisto',
-  offline: 'Sei offline. Ultimo aggiornamento: {{moment}}',
+  offline: 'Sei offline. Dati aggiornati: {{moment}}',
   allocation: 'Composizione del portafoglio',
   positions: 'Posizioni',
   types: {

@@ -24,7 +24,7 @@ export const productPages = {
     tagline: 'I tuoi risparmi crescono, e fanno crescere',
     pitch:
       'Metti da parte una somma per il tempo che scegli. Intanto finanzia progetti sociali e ambientali.',
-    highlight: 'Tasso annuo lordo fino a {{rate}}',
+    highlight: 'Fino {{rate, al}} annuo lordo',
     first: {
       title: 'Tasso fisso',
       detail: 'Sai da subito quanto riceverai, al centesimo',
@@ -37,7 +37,7 @@ export const productPages = {
       title: 'Zero spese',
       detail: 'Apertura, gestione e chiusura sono gratuite',
     },
-    conditions: 'Tassi',
+    conditions: 'Tassi e importi',
     start: 'Calcola il rendimento',
     approved:
       'Il deposito è attivo. Alla scadenza torna sul tuo conto con gli interessi.',

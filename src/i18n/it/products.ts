@@ -53,7 +53,7 @@ export const words = {
   loan: {
     instalment: 'Rata mensile',
     taeg: 'TAEG',
-    summary: 'TAN {{tan}} · Totale dovuto {{total}}',
+    summary: 'TAN {{tan}} · Totale\u00a0dovuto\u00a0{{total}}',
     cost: 'Quanto costa',
     principal: 'Capitale',
     interest: 'Interessi',
@@ -61,7 +61,7 @@ export const words = {
     totalDue: 'Totale dovuto',
     schedule: 'Piano di ammortamento',
     numbered: 'Rata {{number}}',
-    split: 'Capitale {{principal}} · Interessi {{interest}}',
+    split: 'Capitale {{principal}} · Interessi\u00a0{{interest}}',
     remaining: 'Debito residuo',
     paid: 'Rate pagate',
     next: 'Prossima rata',

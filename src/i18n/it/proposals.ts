@@ -16,7 +16,7 @@ export const words = {
   },
   notes: {
     waiting:
-      'Accettando non invii alcun ordine: il tuo consulente ti ricontatterà per i prossimi passi.',
+      'Accettando non invii alcun ordine: sarà il tuo consulente a ricontattarti.',
     accepted:
       'Il tuo consulente ti ricontatterà per i prossimi passi. Con la firma non hai inviato alcun ordine.',
     declined:

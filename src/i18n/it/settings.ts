@@ -51,7 +51,7 @@ export const words = {
     current: 'Password attuale',
     new: 'Nuova password',
     repeated: 'Ripeti la nuova password',
-    hint: 'Almeno 8 caratteri. Meglio una frase che non usi altrove.',
+    hint: 'Almeno 8 caratteri. Non usarla altrove.',
     next: 'Ti invieremo un codice via SMS per confermare la modifica.',
     confirmTitle: 'Conferma la nuova password',
     confirmMessage:

@@ -1,5 +1,4 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Compass from 'lucide-react-native/icons/compass';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +20,7 @@ import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import Text from '../components/Text';
 import NewProposalBanner from '../proposals/NewProposalBanner';
+import CatalogueLink from './catalogue/CatalogueLink';
 import { useOrders } from './orders/useOrders';
 import AllocationCard from './portfolio/AllocationCard';
 import PensionRow from './portfolio/PensionRow';
@@ -104,13 +104,7 @@ const InvestmentsScreen = () => {
       <Positions positions={positions} />
       <RowGroup>
         <PensionRow fund={pension.data?.pensionFund} />
-        <ListRow
-          chevron
-          icon={Compass}
-          title={t('investments.catalogue.title')}
-          subtitle={t('investments.catalogue.invitation')}
-          onPress={() => navigation.navigate('Catalogue')}
-        />
+        <CatalogueLink />
         <ListRow
           chevron
           icon={ArrowLeftRight}

@@ -31,19 +31,19 @@ const ProposalCard = ({ proposal, onPress }: Props) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { status, title, message, answeredAt, expiresAt } = proposal;
+  const open = awaitsAnswer(proposal);
+  const day = format.day(answeredAt ?? expiresAt, 'medium');
 
   return (
     <Card onPress={onPress}>
       <Row wrap gap={space.sm} justify="space-between">
         <Badge label={t(`proposals.statuses.${status}`)} tone={TONES[status]} />
         <Text variant="caption" tone="muted">
-          {answeredAt
-            ? format.day(answeredAt, 'medium')
-            : t('proposals.expiry', { day: format.day(expiresAt, 'medium') })}
+          {open ? t('proposals.expiry', { day }) : day}
         </Text>
       </Row>
       <Text variant={onPress ? 'heading' : 'title'}>{title}</Text>
-      {(!onPress || awaitsAnswer(proposal)) && (
+      {(!onPress || open) && (
         <>
           {!!message && (
             <Text

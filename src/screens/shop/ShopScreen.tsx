@@ -10,6 +10,7 @@ import QueryState from '../components/QueryState';
 import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
 import Skeleton from '../components/Skeleton';
+import CatalogueLink from '../investments/catalogue/CatalogueLink';
 import { useApplications } from './applications/useApplications';
 import NothingOnSale from './NothingOnSale';
 import OfferCard from './OfferCard';
@@ -83,6 +84,9 @@ const ShopScreen = () => {
           })
         }
       </QueryState>
+      <RowGroup>
+        <CatalogueLink />
+      </RowGroup>
     </Screen>
   );
 };

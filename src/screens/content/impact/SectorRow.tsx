@@ -50,7 +50,7 @@ const useStyles = makeStyles(({ largeText }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingVertical: space.xs,
+    paddingVertical: largeText ? space.sm : space.xs,
   },
   words: {
     flex: 1,

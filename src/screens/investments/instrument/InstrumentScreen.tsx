@@ -24,6 +24,8 @@ const InstrumentScreen = ({ route, navigation }: ScreenProps<'Instrument'>) => {
   const query = useGetInstrumentQuery({ params: { isin } });
   const portfolio = useListPositionsQuery();
   const position = portfolio.data?.items.find(held => held.isin === isin);
+  // A position is enough to go on while the instrument cannot be fetched.
+  const known = query.data ?? position;
   const traded = query.data && isTraded(query.data, romeDay(new Date()));
 
   const orderButton = (side: OrderSide) => (
@@ -41,14 +43,14 @@ const InstrumentScreen = ({ route, navigation }: ScreenProps<'Instrument'>) => {
   return (
     <Screen
       title={
-        query.data
-          ? t(`investments.type.${query.data.instrumentType}`)
+        known
+          ? t(`investments.type.${known.instrumentType}`)
           : t('investments.title')
       }
       hero={
-        query.data && (
+        known && (
           <Text role="heading" aria-level={2} variant="figure" tone="onBand">
-            {query.data.name}
+            {known.name}
           </Text>
         )
       }
@@ -67,13 +69,13 @@ const InstrumentScreen = ({ route, navigation }: ScreenProps<'Instrument'>) => {
           <>
             <PriceHistoryCard instrument={instrument} />
             {!traded && <Notice message={t('errors.instrumentNotTraded')} />}
-            {position && (
-              <PositionSection position={position} bond={instrument.bond} />
-            )}
-            <AboutSection instrument={instrument} />
           </>
         )}
       </QueryState>
+      {position && (
+        <PositionSection position={position} bond={query.data?.bond} />
+      )}
+      {query.data && <AboutSection instrument={query.data} />}
     </Screen>
   );
 };

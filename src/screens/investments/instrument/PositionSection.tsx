@@ -13,7 +13,7 @@ import { gainTone, useInvestmentFormat } from '../useInvestmentFormat';
 
 interface Props {
   position: Position;
-  bond: BondTerms | null;
+  bond?: BondTerms | null;
 }
 
 const PositionSection = ({ position, bond }: Props) => {

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { Instrument } from '../../../../domain/investments/instrument';
+import {
+  isBond,
+  type Instrument,
+} from '../../../../domain/investments/instrument';
 import type { OrderSide } from '../../../../domain/investments/order';
 import { formatQuantity } from '../../../../domain/investments/quantity';
 import { useErrorText } from '../../../helper/useErrorText';
@@ -8,6 +11,7 @@ import { useListAccountsQuery } from '../../../store/api/accounts';
 import AccountPicker from '../../accounts/AccountPicker';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import FormAmountField from '../../components/FormAmountField';
 import FormField from '../../components/FormField';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
@@ -22,13 +26,12 @@ import OrderFigures from './OrderFigures';
 import QuantityShortcuts from './QuantityShortcuts';
 import { useOrderForm } from './useOrderForm';
 
-const OrderForm = ({
-  instrument,
-  side,
-}: {
+interface Props {
   instrument: Instrument;
   side: OrderSide;
-}) => {
+}
+
+const OrderForm = ({ instrument, side }: Props) => {
   const { t } = useTranslation();
   const format = useInvestmentFormat();
   const language = useLanguage();
@@ -45,6 +48,7 @@ const OrderForm = ({
     submit,
   } = useOrderForm(instrument, side);
   const { instrumentType: type } = instrument;
+  const QuantityField = isBond(type) ? FormAmountField : FormField;
 
   return (
     <Screen
@@ -53,7 +57,7 @@ const OrderForm = ({
         <Button
           needsNetwork
           label={t('common.continue')}
-          disabled={!account || !!fault}
+          disabled={!account || !!fault || !!form.formState.errors.quantity}
           loading={form.formState.isSubmitting}
           onPress={submit}
         />
@@ -84,7 +88,7 @@ const OrderForm = ({
         )}
       </QueryState>
       <Card>
-        <FormField
+        <QuantityField
           large
           control={form.control}
           name="quantity"

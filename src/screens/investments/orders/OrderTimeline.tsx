@@ -12,16 +12,7 @@ const OrderTimeline = ({ order }: { order: Order }) => {
     label: string,
     at: string | null,
     state: TimelineStep['state'] = 'done',
-  ) =>
-    at
-      ? [
-          {
-            label,
-            state,
-            detail: `${format.relativeDay(at)}, ${format.time(at)}`,
-          },
-        ]
-      : [];
+  ) => (at ? [{ label, state, detail: format.moment(at) }] : []);
 
   const steps: TimelineStep[] = [
     ...step(t('investments.order.authorised'), submittedAt),

@@ -58,7 +58,7 @@ const QuantityShortcuts = ({
   }
 
   return (
-    <Row wrap gap={space.sm}>
+    <Row wrap gap={space.sm} lineGap={0}>
       {shortcuts().map(({ label, quantity }) => (
         <Chip
           key={label}

@@ -38,7 +38,7 @@ const useStyles = makeStyles(({ largeText }) => ({
   line: {
     flexDirection: largeText ? 'column' : 'row',
     justifyContent: 'space-between',
-    columnGap: space.sm,
+    columnGap: space.md,
   },
   words: { flexShrink: 1 },
 }));

@@ -11,6 +11,7 @@ import { useApplicationHeading } from './useApplicationHeading';
 
 interface Props {
   application: Application;
+  /** Makes it a dated entry of the list. */
   onPress?(): void;
   children?: ReactNode;
 }
@@ -24,9 +25,11 @@ const ApplicationCard = ({ application, onPress, children }: Props) => {
       <TileHeading {...headingOf(application)} />
       <Row wrap gap={space.sm} justify="space-between">
         <StatusBadge status={status} />
-        <Text variant="caption" tone="muted">
-          {format.relativeDay(decidedAt ?? signedAt ?? createdAt, 'medium')}
-        </Text>
+        {onPress && (
+          <Text variant="caption" tone="muted">
+            {format.relativeDay(decidedAt ?? signedAt ?? createdAt, 'medium')}
+          </Text>
+        )}
       </Row>
       {children}
     </Card>

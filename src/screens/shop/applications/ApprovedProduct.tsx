@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { romeDay } from '../../../../domain/calendar/days';
 import type { Application } from '../../../../domain/products/application';
 import { inGroupsOfFour } from '../../../../domain/text';
-import { useCopy } from '../../../helper/useCopy';
 import { useFormat } from '../../../helper/useFormat';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import FactRow from '../../components/FactRow';
 import Notice from '../../components/Notice';
+import Text from '../../components/Text';
 
 /** What an approval has brought about, and how it stands today. */
 const ApprovedProduct = ({ application }: { application: Application }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const copy = useCopy();
   const navigation = useNavigation();
   const { product, openedAccount, deposit, loan } = application;
 
@@ -59,11 +59,14 @@ const ApprovedProduct = ({ application }: { application: Application }) => {
       )}
       {openedAccount && !deposit?.repaid && (
         <>
-          <FactRow
-            label={t('accounts.iban')}
-            value={inGroupsOfFour(openedAccount.iban)}
-            onCopy={() => copy(openedAccount.iban, t('accounts.ibanCopied'))}
-          />
+          <View>
+            <Text variant="small" tone="muted">
+              {t('accounts.iban')}
+            </Text>
+            <Text variant="label" selectable>
+              {inGroupsOfFour(openedAccount.iban)}
+            </Text>
+          </View>
           <Button
             variant="outlined"
             label={t('products.application.seeAccount')}

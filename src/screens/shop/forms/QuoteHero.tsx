@@ -1,10 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useAnnouncement } from '../../../helper/accessibility';
 import { useDebounced } from '../../../helper/useDebounced';
-import { makeStyles, radius, space } from '../../../theme';
+import { makeStyles, radius, space, useTheme } from '../../../theme';
 import Text from '../../components/Text';
-
-const NARROW_SCREEN = 360;
 
 interface Props {
   /** A figure has no value while what was typed is outside the offer. */
@@ -15,7 +13,7 @@ interface Props {
 /** A simulator's answer on the band. Its figures are all one size, so that none outshines the TAEG. */
 const QuoteHero = ({ figures, caption }: Props) => {
   const styles = useStyles();
-  const narrow = useWindowDimensions().width < NARROW_SCREEN;
+  const { narrow } = useTheme();
   const spoken = figures
     .flatMap(({ label, value }) => (value ? `${label} ${value}` : []))
     .join(', ');
