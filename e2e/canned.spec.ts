@@ -1,9 +1,8 @@
 import { startCannedApi } from '../dev/canned/startCannedApi';
 import { BUILD_FOLDER } from '../dev/preview/buildPreview';
 import { startPreview } from '../dev/preview/startPreview';
-import { AUTHORISE_BUTTON } from './checkout';
 import { test as base, expect } from './fixtures';
-import { fillOwnTopUp } from './support/topUp';
+import { AUTHORISE_BUTTON, fillOwnTopUp } from './support/payments';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -33,7 +32,7 @@ test('on the canned API, any login gets in and a top-up goes through', async ({
   await phone.tap('Sign in');
   await expect(phone.text(/Giulia/)).toBeVisible();
 
-  await fillOwnTopUp(phone, t);
+  await fillOwnTopUp({ phone, t });
   await phone.tap('Continue');
   await phone.enterCode('000000');
   await phone.tap(AUTHORISE_BUTTON);

@@ -1,7 +1,6 @@
 import { presentBill, signMandate } from '../dev/testing/bills';
-import { openTile } from './bills';
-import { authoriseByCode } from './checkout';
 import { expect, test } from './fixtures';
+import { authoriseByCode, openTile } from './support/payments';
 
 test('a mandate is revoked, one RiBa bill refused and another paid', async ({
   bank,

@@ -1,7 +1,11 @@
 import { creditOf } from '../dev/testing/topUps';
-import { AUTHORISE_BUTTON, authoriseByCode } from './checkout';
 import { expect, test as base } from './fixtures';
-import { fillOwnTopUp, openTopUp } from './support/topUp';
+import {
+  AUTHORISE_BUTTON,
+  authoriseByCode,
+  fillOwnTopUp,
+  openTile,
+} from './support/payments';
 
 const CREATE = '**/v1/operations';
 const AUTHORISE = '**/v1/operations/*/authorise';
@@ -12,7 +16,7 @@ const test = base.extend({
     async ({ bank, phone, t }, use) => {
       const customer = await bank.newCustomer({ balanceCents: 10_000 });
       await phone.signIn(customer);
-      await fillOwnTopUp(phone, t);
+      await fillOwnTopUp({ phone, t });
       await use(() =>
         bank.db.run('select from operations where customer_id = $1', [
           customer.id,
@@ -66,7 +70,7 @@ test('double taps and Back make one payment, and its draft goes with it', async 
   expect(await operationCount()).toBe(1);
 
   await phone.tap('Back to Home');
-  await openTopUp(phone, t);
+  await openTile({ phone, t }, 'topUp');
   await expect(phone.field('Number')).toHaveValue('');
 });
 
@@ -95,7 +99,7 @@ test('after the app is closed mid-payment, Home and the kept draft both lead to 
   await phone.open();
   await expect(phone.control('Top-up executed')).toBeVisible();
 
-  await openTopUp(phone, t);
+  await openTile({ phone, t }, 'topUp');
   await phone.tap('€20');
   await phone.tap('Continue');
   await expect(phone.control('Share receipt')).toBeVisible();
@@ -113,7 +117,7 @@ test('a proof that arrives after the customer has started again pays nothing', a
     await intercept(page, AUTHORISE, () => authoriseByCode(phone))
   ).request();
   await phone.open();
-  await openTopUp(phone, t);
+  await openTile({ phone, t }, 'topUp');
   await phone.tap('Continue');
   await authoriseByCode(phone);
   await expect(phone.text('Top-up executed')).toBeVisible();

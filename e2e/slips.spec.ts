@@ -6,9 +6,8 @@ import {
 } from '../dev/simulator/sampleNotices';
 import { receiveCode } from '../domain/accounts/receiveCode';
 import { withCheckDigits } from '../domain/slips/slipCodes';
-import { openTile } from './bills';
-import { authoriseByCode } from './checkout';
 import { expect, test } from './fixtures';
+import { authoriseByCode, openTile } from './support/payments';
 
 const { water, schoolMeals, raisedFine, membership, mav, expired } =
   SAMPLE_NOTICES;

@@ -1,8 +1,7 @@
 import { pdfText } from '../dev/testing/pdfText';
 import { addDays, romeDay } from '../domain/calendar/days';
-import { fillRow, openTile } from './bills';
-import { authoriseByCode } from './checkout';
 import { expect, test } from './fixtures';
+import { authoriseByCode, fillRow, openTile } from './support/payments';
 
 test.beforeEach(async ({ bank, phone }) => {
   await phone.signIn(await bank.newCustomer());

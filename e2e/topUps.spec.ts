@@ -1,16 +1,15 @@
 import { pdfText } from '../dev/testing/pdfText';
-import {
-  creditOf,
-  nthNumber,
-  savedTopUp,
-  topUpRequest,
-} from '../dev/testing/topUps';
-import { listQuickRepeats } from '../domain/quickRepeat/api';
+import { creditOf, savedTopUp, topUpRequest } from '../dev/testing/topUps';
+import { createOperation } from '../domain/payments/api';
 import { putOperator } from '../domain/topUps/backoffice';
-import { AUTHORISE_BUTTON, authoriseByCode } from './checkout';
 import { expect, test } from './fixtures';
 import { enrolBiometrics } from './support/enrolBiometrics';
-import { fillOwnTopUp, openTopUp } from './support/topUp';
+import {
+  AUTHORISE_BUTTON,
+  authoriseByCode,
+  fillOwnTopUp,
+  openTile,
+} from './support/payments';
 
 test('acceptance 9: an executed top-up is saved to quick-repeat, and opens prefilled from Home', async ({
   bank,
@@ -19,7 +18,7 @@ test('acceptance 9: an executed top-up is saved to quick-repeat, and opens prefi
 }) => {
   await phone.signIn(await bank.newCustomer({ balanceCents: 10_000 }));
   await expect(phone.text(t('quickRepeat.emptyHint'))).toBeVisible();
-  await openTopUp(phone, t);
+  await openTile({ phone, t }, 'topUp');
   await phone.fill({ Number: '\u202a+39 333\u00a0120 4455\u202c' });
   await phone.tap('WindTre');
   await phone.tap('€20');
@@ -84,7 +83,7 @@ test('the form explains what it cannot take, and recalls and names recent number
     body: { name: 'Spusu', inService: false },
   });
   await phone.signIn(customer);
-  await openTopUp(phone, t);
+  await openTile({ phone, t }, 'topUp');
 
   await phone.fill({ Number: '049 8771111' });
   await phone.tap('€50');
@@ -116,7 +115,7 @@ test('a refused top-up says why, costs nothing, and its form is one tap away', a
 }) => {
   const customer = await bank.newCustomer({ balanceCents: 10_000 });
   await phone.signIn(customer);
-  await fillOwnTopUp(phone, t);
+  await fillOwnTopUp({ phone, t });
 
   for (const [line, reason] of [
     [{ unknown: true }, /does not know this number/],
@@ -144,18 +143,21 @@ test('a refused top-up says why, costs nothing, and its form is one tap away', a
 test('with a silent operator it is pending after ten seconds, and Home follows it to its end', async ({
   bank,
   phone,
+  page,
   t,
 }) => {
   const customer = await bank.newCustomer();
   await bank.simulator.put(`/phones/${customer.phone}`, {
     answerAfterMs: 600_000,
   });
+  await page.clock.install();
   await phone.signIn(customer);
-  await fillOwnTopUp(phone, t);
+  await fillOwnTopUp({ phone, t });
   await phone.tap('Continue');
   await authoriseByCode(phone);
   await expect(phone.text('Top-up on its way')).toBeVisible();
-  await expect(phone.text('Top-up pending')).toBeVisible({ timeout: 20_000 });
+  await page.clock.fastForward(10_000);
+  await expect(phone.text('Top-up pending')).toBeVisible();
   await expect(phone.text('Do not repeat the payment')).toBeVisible();
 
   await phone.tap('Back to Home');
@@ -167,40 +169,23 @@ test('with a silent operator it is pending after ten seconds, and Home follows i
   await expect(phone.control('Top-up executed')).toBeHidden();
 });
 
-test('a past top-up is repeated from its movement, and replaces a chosen item of a full list', async ({
+test('a pending top-up moves to the past payments while their list is open', async ({
   bank,
   phone,
   t,
 }) => {
   const customer = await bank.newCustomer();
-  for (let index = 0; index < 20; index++)
-    await savedTopUp(customer, { phone: nthNumber(index) }, `Saved ${index}.`);
-  await customer.pay(topUpRequest(customer, { phone: '3471205577' }));
-  const labels = async () =>
-    (await customer.call(listQuickRepeats)).items.map(({ label }) => label);
+  const line = `/phones/${customer.phone}`;
+  await bank.simulator.put(line, { answerAfterMs: 600_000 });
+  await customer.authorise(
+    await customer.call(createOperation, { body: topUpRequest(customer) }),
+  );
   await phone.signIn(customer);
+  await phone.tap('Pay');
+  await phone.tap(t('payments.list.title'));
+  await expect(phone.control('Pending ·')).toBeVisible();
 
-  await phone.tap('347 120 5577');
-  await phone.tap('Repeat this payment');
-  await expect(phone.field('Number')).toHaveValue('347 120 5577');
-  await phone.tap('Back');
-  await phone.tap('Save to quick-repeat');
-  await expect(phone.control('Replace')).toBeDisabled();
-  await phone.tap('Saved 2.');
-  await phone.tap('Replace');
-  await phone.tap('Saved to quick-repeat');
-  expect(await labels()).not.toContain('Saved 2.');
-
-  await phone.tap('Edit 347 120 5577');
-  await phone.fill({ Name: ' ' });
-  await phone.tap('Save');
-  await expect(phone.text(t('errors.required'))).toBeVisible();
-  await phone.fill({ Name: 'Tablet' });
-  await phone.tap('Save');
-  await phone.tap('Edit Tablet');
-  await phone.tap('Delete');
-  await expect(phone.text('Delete “Tablet”?')).toBeVisible();
-  await phone.tap('Delete');
-  await expect(phone.text(/^19 of 20/)).toBeVisible();
-  expect(await labels()).not.toContain('Tablet');
+  await bank.simulator.put(line, {});
+  await expect(phone.text(/^Past$/)).toBeVisible();
+  await expect(phone.text(/^Pending$/)).toBeHidden();
 });

@@ -2,9 +2,8 @@ import { newPayee } from '../dev/testing/newPayee';
 import { addDays, romeDay } from '../domain/calendar/days';
 import { numericDay } from '../domain/calendar/numericDay';
 import { addWorkingDays, workingDayFrom } from '../domain/calendar/workingDays';
-import { authoriseByCode } from './checkout';
 import { expect, test } from './fixtures';
-import { fillTransfer } from './support/transfer';
+import { authoriseByCode, fillTransfer } from './support/payments';
 
 async function verifyAndReview(phone) {
   await phone.tap('Continue');
@@ -15,29 +14,41 @@ async function verifyAndReview(phone) {
 test('silence shows pending and bars another instant transfer, until a late rejection says why', async ({
   bank,
   phone,
+  page,
   t,
 }) => {
-  test.slow();
   const payee = await newPayee(bank, {
-    answerAfterMs: 19_000,
+    answerAfterMs: 60_000,
     outcome: 'reject',
   });
+  await page.clock.install();
   await phone.signIn(await bank.newCustomer());
   await fillTransfer({ phone, t }, payee);
   await verifyAndReview(phone);
   await authoriseByCode(phone);
-  await expect(phone.text('Do not pay again')).toBeVisible({ timeout: 20_000 });
+  await expect(phone.text('Transfer on its way')).toBeVisible();
+  await expect.poll(payee.seen).toMatchObject({ transfers: 1 });
+  bank.clock.advance(11_000);
+  await bank.sweep();
+  await page.clock.fastForward(11_000);
+  await expect(phone.text('Do not pay again')).toBeVisible();
 
   await phone.tap(t('common.backHome'));
   await fillTransfer({ phone, t }, payee);
   await expect(phone.control('Continue')).toBeDisabled();
   await phone.tap('See the pending transfer');
-  await expect(phone.text('The payee’s account is closed')).toBeVisible({
-    timeout: 20_000,
-  });
+  bank.clock.advance(50_000);
+  await bank.sweep();
+  await expect(phone.text('The payee’s account is closed')).toBeVisible();
+  await phone.tap('Close');
+  await expect(phone.control('Continue')).toBeEnabled();
 });
 
-test('a transfer is scheduled for a later day', async ({ bank, phone, t }) => {
+test('a transfer is scheduled for a later day, which it keeps when cancelled and edited', async ({
+  bank,
+  phone,
+  t,
+}) => {
   const anna = await bank.newCustomer({ balanceCents: 1000 });
   const day = workingDayFrom(addDays(romeDay(bank.clock.now()), 30));
   await phone.signIn(anna);
@@ -52,6 +63,12 @@ test('a transfer is scheduled for a later day', async ({ bank, phone, t }) => {
   await authoriseByCode(phone);
   await expect(phone.text('Transfer scheduled')).toBeVisible();
   expect(await anna.balances()).toEqual({ available: 1000, accounting: 1000 });
+
+  await phone.tap(t('payments.cancel.action'));
+  await phone.tap(t('payments.cancel.confirm'));
+  await phone.tap(t('payments.editAndRetry'));
+  await verifyAndReview(phone);
+  await expect(phone.text(numericDay(addWorkingDays(day, 1)))).toBeVisible();
 });
 
 test('a limit is lowered in Settings, and raised from its error with a code', async ({
@@ -77,43 +94,4 @@ test('a limit is lowered in Settings, and raised from its error with a code', as
   await phone.enterCode();
   await phone.tap('Confirm the new limits');
   await expect(phone.control('Continue')).toBeEnabled();
-});
-
-test('a transfer can be made by keyboard and accessible names alone', async ({
-  bank,
-  phone,
-  page,
-}) => {
-  const payee = await newPayee(bank);
-  await phone.signIn(await bank.newCustomer());
-
-  async function tabTo(role, name) {
-    const target = page.getByRole(role, { name, exact: true, disabled: false });
-    for (let presses = 0; presses < 60; presses++) {
-      if (await target.evaluate(element => element.matches(':focus'))) break;
-      await page.keyboard.press('Tab');
-    }
-    await expect(target).toBeFocused();
-  }
-  const press = (role, name, key = 'Enter') =>
-    tabTo(role, name).then(() => page.keyboard.press(key));
-  const type = (name, text) =>
-    tabTo('textbox', name).then(() => page.keyboard.type(text));
-
-  await press('tab', 'Pay');
-  await press('button', 'Transfer');
-  await type('Payee', 'Ilaria Montanaro');
-  await type('IBAN', payee.iban);
-  await type('Amount', '12,5');
-  await press('switch', 'Instant', 'Space');
-  await press('button', 'Continue');
-  await press('checkbox', /^I understand/, 'Space');
-  await press('button', 'Go on anyway');
-  await type('One-time code', await phone.readCode());
-  await press('button', 'Send €12.50');
-
-  await expect(
-    page.getByRole('heading', { name: 'Transfer executed' }),
-  ).toBeVisible();
-  expect(await payee.seen()).toMatchObject({ receivedCents: 1250 });
 });

@@ -1,8 +1,7 @@
 import { newPayee } from '../dev/testing/newPayee';
 import { inGroupsOfFour } from '../domain/text';
-import { authoriseByCode } from './checkout';
 import { expect, test } from './fixtures';
-import { fillTransfer } from './support/transfer';
+import { authoriseByCode, fillTransfer } from './support/payments';
 
 test('acceptance 3: an IBAN with one digit changed gets an inline error, and Continue is off', async ({
   bank,
@@ -39,9 +38,9 @@ test('acceptance 4: No match blocks Review until the warning is acknowledged', a
 
   await expect(phone.text('No match')).toBeVisible();
   await expect(phone.text(payee.name)).toBeHidden();
-  await expect(phone.control('Go on anyway')).toBeDisabled();
+  await expect(phone.control('Proceed anyway')).toBeDisabled();
   await phone.tap('I understand');
-  await phone.tap('Go on anyway');
+  await phone.tap('Proceed anyway');
   await expect(phone.text('Review and authorise')).toBeVisible();
 });
 

@@ -1,6 +1,6 @@
 import { DEMO_LOGINS } from '../../dev/demo/logins';
 import { presentBill } from '../../dev/testing/bills';
-import { openTile } from '../bills';
+import { openTile } from '../support/payments';
 import { tour } from './tour';
 
 tour('RiBa, direct debits and Coming up', async tools => {

@@ -7,7 +7,7 @@ import { STAGE_NAMES } from '../../domain/checkout/stage';
 import { createOperation } from '../../domain/payments/api';
 import { saveQuickRepeat } from '../../domain/quickRepeat/api';
 import { returnTransfer } from '../../domain/transfers/backoffice';
-import { AUTHORISE_BUTTON, authoriseByCode } from '../checkout';
+import { AUTHORISE_BUTTON, authoriseByCode } from '../support/payments';
 import { tour } from './tour';
 
 tour('the Pay hub and the payments list', async ({ phone, t, shot }) => {
@@ -16,6 +16,9 @@ tour('the Pay hub and the payments list', async ({ phone, t, shot }) => {
   await shot('hub');
   await phone.tap(t('payments.list.title'));
   await shot('list');
+  await phone.tap(t('common.back'));
+  await phone.goOffline();
+  await shot('hub-offline');
 });
 
 tour(

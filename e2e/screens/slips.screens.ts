@@ -1,9 +1,10 @@
 import { DEMO_LOGINS } from '../../dev/demo/logins';
 import { pagoPaQr, SAMPLE_NOTICES } from '../../dev/simulator/sampleNotices';
-import { openTile } from '../bills';
+import { openTile } from '../support/payments';
 import { tour } from './tour';
 
 const { raisedFine, expired, mav } = SAMPLE_NOTICES;
+const qrOf = notice => ({ format: 'QRCode', text: pagoPaQr(notice) });
 
 tour('scanner', async tools => {
   const { phone, t, shot } = tools;
@@ -16,13 +17,18 @@ tour('scanner', async tools => {
   await shot('premarked');
 
   await phone.showCamera({ format: 'QRCode', text: 'https://example.org' });
+  await phone.setSwitches({ camera: 'broken' });
   await phone.tap(t('slips.scan.title'));
+  await phone.text(t('slips.scan.broken.title')).waitFor();
+  await shot('scan-broken');
+  await phone.setSwitches({ camera: 'webcam' });
+  await phone.tap(t('common.retry'));
   await phone.text(t('slips.scan.unrecognised.title')).waitFor();
   await shot('scan');
-  await phone.showCamera({
-    format: 'QRCode',
-    text: pagoPaQr({ ...raisedFine, amountCents: 2_940 }),
-  });
+  await phone.showCamera(qrOf(raisedFine), qrOf(expired));
+  await phone.text(t('slips.scan.several.title')).waitFor();
+  await shot('scan-several');
+  await phone.showCamera(qrOf({ ...raisedFine, amountCents: 2_940 }));
   await phone.text(raisedFine.payee).waitFor();
   await shot('notice-changed');
   await phone.fill({ [t('slips.papers.cbill.code')]: expired.code });
@@ -57,8 +63,9 @@ tour('slip forms', async tools => {
   await phone.enterCode();
   await shot('blank-review');
 
-  await phone.open();
-  await openTile(tools, 'arrowSlip');
+  await phone.tap(t('common.back'));
+  await phone.tap(t('common.back'));
+  await phone.tap(t('payments.hub.arrowSlip'));
   await phone.fill({
     [t('slips.creditor')]: 'Coro Alpino',
     [t('slips.iban')]: 'IT60X0542811101000000123456',

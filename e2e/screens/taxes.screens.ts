@@ -1,6 +1,6 @@
 import { SAMPLE_VEHICLES } from '../../dev/simulator/sampleVehicles';
 import { SECTION_NAMES, TICK_NAMES } from '../../domain/taxes/f24Row';
-import { fillRow, openTile } from '../bills';
+import { fillRow, openTile } from '../support/payments';
 import { tour } from './tour';
 
 tour('F24', async tools => {
@@ -50,6 +50,10 @@ tour('F24', async tools => {
   });
   await phone.tap(t('taxes.row.save'));
   await shot('f24');
+  await phone.tap('3801');
+  await phone.tap(t('taxes.row.remove.action'));
+  await shot('f24-remove-row');
+  await phone.tap(t('taxes.row.remove.confirm'));
   await phone.tap(t('common.continue'));
   await phone.enterCode();
   await shot('f24-review');

@@ -1,13 +1,12 @@
 import { DEMO_LOGINS } from '../../dev/demo/logins';
 import { OPERATOR_OUT_OF_SERVICE } from '../../dev/demo/phoneLines';
 import { nthNumber, savedTopUp } from '../../dev/testing/topUps';
-import { authoriseByCode } from '../checkout';
-import { fillOwnTopUp, openTopUp } from '../support/topUp';
+import { authoriseByCode, fillOwnTopUp, openTile } from '../support/payments';
 import { tour } from './tour';
 
 tour('the top-up form and quick-repeat', async ({ phone, t, shot }) => {
   await phone.signIn(DEMO_LOGINS.giulia);
-  await openTopUp(phone, t);
+  await openTile({ phone, t }, 'topUp');
   await phone.tap(t('common.continue'));
   await shot('form-errors');
   await phone.tap(t('topUps.myNumber'));
@@ -36,7 +35,7 @@ tour('how a top-up ends', async ({ bank, phone, t, language, shot }) => {
     await savedTopUp(customer, { phone: nthNumber(index) });
   await bank.simulator.put(`/phones/${customer.phone}`, { operator: 'tim' });
   await phone.signIn(customer);
-  await fillOwnTopUp(phone, t);
+  await fillOwnTopUp({ phone, t });
   await phone.tap(t('common.continue'));
   await shot('review');
   await authoriseByCode(phone);

@@ -1,7 +1,7 @@
-import { SAMPLE_PAYEES } from '../../dev/demo/payees';
 import { DEMO_LOGINS } from '../../dev/demo/logins';
+import { SAMPLE_PAYEES } from '../../dev/demo/payees';
 import { setInstantLimits } from '../../domain/transfers/api';
-import { fillTransfer } from '../support/transfer';
+import { fillTransfer } from '../support/payments';
 import { tour } from './tour';
 
 tour('transfer', async ({ phone, t, shot }) => {
@@ -30,8 +30,9 @@ tour('transfer', async ({ phone, t, shot }) => {
     await phone.tap(t('transfers.check.edit'));
   }
 
-  await phone.tap(t('transfers.instant'));
-  await shot('standard');
+  await phone.tap(t('common.back'));
+  await phone.tap(t('payments.hub.transfer'));
+  await shot('standard-resumed');
   await phone.fill({
     [t('transfers.payee')]: '',
     IBAN: 'IT47 P999 9802 4000 0000 0570 114',

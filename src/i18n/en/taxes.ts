@@ -14,6 +14,8 @@ export const words: typeof italian.words = {
     officeCode: 'Office code',
     actCode: 'Act code',
     operationCode: 'Operation ID',
+    rows: 'Taxes to pay',
+    noRows: 'Choose a section and copy the rows from your form.',
     sections: {
       ER: 'Income tax, VAT, tax on rents',
       INPS: 'Social security contributions',
@@ -74,7 +76,7 @@ export const words: typeof italian.words = {
     lookUp: 'Find the amount due',
     confirm: 'Confirm the amount',
     change: 'Change vehicle',
-    region: 'Region',
+    region: 'Authority',
     period: 'Period',
     dueDate: 'Due by',
     tax: 'Tax',

@@ -49,7 +49,7 @@ export const words = {
     },
   },
   creditorCode: 'Codice CBILL o C.F. ente',
-  postalAccount: 'Conto corrente postale',
+  postalAccount: 'Conto postale',
   holder: 'Intestato a',
   creditor: 'Creditore',
   reason: 'Causale',
@@ -57,7 +57,7 @@ export const words = {
   codeline: 'Riga dei codici',
   codelineHint:
     'Copia i codici così come sono stampati. Ogni CIN è un solo carattere.',
-  paymentCode: 'Identificativo pagamento',
+  paymentCode: 'Identificativo',
   amountCin: 'CIN importo',
   middleCin: 'CIN intermedio',
   overallCin: 'CIN complessivo',

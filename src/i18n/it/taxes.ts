@@ -12,6 +12,8 @@ export const words = {
     officeCode: 'Codice ufficio',
     actCode: 'Codice atto',
     operationCode: 'Identificativo operazione',
+    rows: 'Tributi da versare',
+    noRows: 'Scegli una sezione e copia le righe del tuo modello.',
     sections: {
       ER: 'IRPEF, IVA, cedolare secca',
       INPS: 'Contributi previdenziali',

@@ -72,6 +72,7 @@ export const words = {
     save: 'Salva i limiti',
     saved: 'Limiti aggiornati',
     raising: 'Nuovi limiti sugli istantanei',
+    inForce: 'Valgono appena li confermi',
     raise: 'Conferma i nuovi limiti',
     fraudWarning:
       'Limpida non ti chiederà mai di alzare i limiti. Se qualcuno te lo chiede al telefono o per messaggio, fermati.',

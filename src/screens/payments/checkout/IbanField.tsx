@@ -36,6 +36,7 @@ const IbanField = (props: Partial<FieldProps>) => {
       label="IBAN"
       dense
       multiline={largeText || width < ONE_LINE_FROM_WIDTH}
+      numberOfLines={largeText ? 3 : undefined}
       submitBehavior="submit"
       valid={parseIban(watch('iban')).ok}
       onChangeText={judge}

@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import stableJson from 'fast-json-stable-stringify';
 import { useState } from 'react';
 import { formatFigure } from '../../../../domain/money/formatMoney';
+import { inGroupsOfFour } from '../../../../domain/text';
 import { useDraft } from '../../../hooks/useDraft';
 import { useLanguage } from '../../../i18n/useLanguage';
 import type { FormParams, Prefill } from './params';
@@ -43,6 +44,9 @@ export function useFormDraft<Values extends object>({
         ...payload,
         ...('amount' in blank &&
           !!amountCents && { amount: formatFigure(amountCents, language) }),
+        ...('iban' in payload && {
+          iban: inGroupsOfFour(String(payload.iban)),
+        }),
         ...('executionDate' in blank && { executionDate }),
         ...fromPrefill?.(given),
       },

@@ -13,6 +13,7 @@ import Text from '../../components/Text';
 import IbanField from '../checkout/IbanField';
 import PaymentAmountField from '../checkout/PaymentAmountField';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
+import { useWrapping } from '../checkout/useWrapping';
 import BoxNumber from './BoxNumber';
 import PaperCard from './PaperCard';
 import type { SlipFormProps } from './papers';
@@ -33,6 +34,7 @@ const BLANK = {
 
 const ArrowSlipForm = (props: SlipFormProps) => {
   const { t } = useTranslation();
+  const wrapping = useWrapping();
   const { payment, control, limits } = useCopiedSlip(
     props,
     arrowSlipSchema,
@@ -63,6 +65,7 @@ const ArrowSlipForm = (props: SlipFormProps) => {
           name="reason"
           label={t('slips.reason')}
           counter={MAX_REASON_LENGTH}
+          {...wrapping}
         />
       </PaperCard>
       <Section title={t('slips.codeline')}>
@@ -76,6 +79,7 @@ const ArrowSlipForm = (props: SlipFormProps) => {
             label={t('slips.paymentCode')}
             dense
             trailing={<BoxNumber number={3} />}
+            {...wrapping}
             {...LETTERS_AND_DIGITS}
           />
           {CINS.map(name => (

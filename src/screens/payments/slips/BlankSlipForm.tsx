@@ -9,6 +9,7 @@ import FactRow from '../../components/FactRow';
 import FormField from '../../components/FormField';
 import PaymentAmountField from '../checkout/PaymentAmountField';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
+import { useWrapping } from '../checkout/useWrapping';
 import BoxNumber from './BoxNumber';
 import PaperCard from './PaperCard';
 import type { SlipFormProps } from './papers';
@@ -18,6 +19,7 @@ const BLANK = { postalAccount: '', payeeName: '', reason: '' };
 
 const BlankSlipForm = (props: SlipFormProps) => {
   const { t } = useTranslation();
+  const wrapping = useWrapping();
   const { fullName } = useCustomer();
   const { payment, control, limits } = useCopiedSlip(
     props,
@@ -56,6 +58,7 @@ const BlankSlipForm = (props: SlipFormProps) => {
           name="reason"
           label={t('slips.reason')}
           counter={MAX_REASON_LENGTH}
+          {...wrapping}
           trailing={<BoxNumber number={4} />}
         />
         <FactRow label={t('slips.paidBy')} value={fullName} />

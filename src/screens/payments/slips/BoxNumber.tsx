@@ -2,13 +2,20 @@ import { View } from 'react-native';
 import { makeStyles, radius, space } from '../../../theme';
 import Text from '../../components/Text';
 
+const DISC_SIZE = 22;
+
 /** Sits on a field's border, and ties it to its numbered box in the drawing. */
 const BoxNumber = ({ number }: { number: number }) => {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.gutter}>
       <View style={styles.disc}>
-        <Text variant="label" tone="onAccent" maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="label"
+          tone="onAccent"
+          allowFontScaling={false}
+          style={styles.figure}
+        >
           {number}
         </Text>
       </View>
@@ -26,13 +33,14 @@ const useStyles = makeStyles(({ colours, largeText }) => ({
   },
   disc: {
     // A large label can take the whole border.
-    ...(!largeText && { position: 'absolute', top: -11, right: 0 }),
+    ...(!largeText && { position: 'absolute', top: -DISC_SIZE / 2, right: 0 }),
     marginHorizontal: space.sm,
-    minWidth: 22,
-    minHeight: 22,
+    width: DISC_SIZE,
+    height: DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colours.accent,
   },
+  figure: { fontSize: DISC_SIZE * 0.6, lineHeight: DISC_SIZE },
 }));

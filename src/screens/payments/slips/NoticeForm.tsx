@@ -9,6 +9,7 @@ import FormField from '../../components/FormField';
 import IconButton from '../../components/IconButton';
 import PaymentAmountField from '../checkout/PaymentAmountField';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
+import { useWrapping } from '../checkout/useWrapping';
 import BoxNumber from './BoxNumber';
 import LookupWarning from './LookupWarning';
 import NoticeCard from './NoticeCard';
@@ -20,6 +21,7 @@ import { useNoticePayment } from './useNoticePayment';
 const NoticeForm = (props: SlipFormProps<NoticePaper>) => {
   const { paper, prefill } = props;
   const { t } = useTranslation();
+  const wrapping = useWrapping();
   const language = useLanguage();
   const navigation = useAppNavigation();
   const { payment, lookup, dueCents, printedCents, limitError } =
@@ -87,6 +89,7 @@ const NoticeForm = (props: SlipFormProps<NoticePaper>) => {
               : undefined
           }
           trailing={<BoxNumber number={codeBox} />}
+          {...wrapping}
           {...codeField}
         />
         {dueCents ? (

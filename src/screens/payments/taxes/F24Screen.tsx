@@ -20,6 +20,7 @@ import Card from '../../components/Card';
 import DateField from '../../components/DateField';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
+import Section from '../../components/Section';
 import Text from '../../components/Text';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
 import { usePaymentForm } from '../checkout/usePaymentForm';
@@ -107,15 +108,23 @@ const F24Screen = ({ route }: ScreenProps<'F24'>) => {
       }
     >
       <TaxpayerCard form={form} />
-      {F24_SECTIONS.map(section => (
-        <F24SectionCard
-          key={section}
-          section={section}
-          sheet={sheet}
-          onOpenRow={index => setEditing({ section, index })}
-        />
-      ))}
+      <Section title={t('taxes.f24.rows')}>
+        {rows.length === 0 && (
+          <Text variant="small" tone="muted">
+            {t('taxes.f24.noRows')}
+          </Text>
+        )}
+        {F24_SECTIONS.map(section => (
+          <F24SectionCard
+            key={section}
+            section={section}
+            sheet={sheet}
+            onOpenRow={index => setEditing({ section, index })}
+          />
+        ))}
+      </Section>
       <Card>
+        {' '}
         <DateField
           label={t('taxes.f24.date')}
           hint={t('taxes.f24.dateHint')}

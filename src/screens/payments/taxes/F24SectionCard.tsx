@@ -9,6 +9,7 @@ import type { F24 } from '../../../../domain/taxes/f24';
 import {
   SECTION_NAMES,
   type F24Section,
+  type F24Row,
 } from '../../../../domain/taxes/f24Row';
 import {
   balanceCents,
@@ -48,6 +49,13 @@ const F24SectionCard = ({ section, sheet, onOpenRow }: Props) => {
     ? t('taxes.f24.sectionTotal', { amount: format.money(balanceCents(rows)) })
     : t(`taxes.f24.sections.${section}`);
 
+  function titleOf(row: F24Row) {
+    const meaning = tributeMeaning(row, language);
+    if (meaning) return `${row.code} · ${meaning}`;
+    const column = section === 'INPS' ? 'contribution' : 'code';
+    return `${t(`taxes.row.${column}`)} ${row.code}`;
+  }
+
   return (
     <RowGroup>
       <ListRow
@@ -64,9 +72,7 @@ const F24SectionCard = ({ section, sheet, onOpenRow }: Props) => {
           row.section === section && (
             <ListRow
               key={index}
-              title={[row.code, tributeMeaning(row, language)]
-                .filter(Boolean)
-                .join(' · ')}
+              title={titleOf(row)}
               subtitle={describeF24Row(row, language)}
               trailing={
                 <Amount

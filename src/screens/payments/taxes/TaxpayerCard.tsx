@@ -11,6 +11,7 @@ import Card from '../../components/Card';
 import { DIGITS, LETTERS_AND_DIGITS } from '../../components/codeKeyboards';
 import FormField from '../../components/FormField';
 import Segments from '../../components/Segments';
+import { useWrapping } from '../checkout/useWrapping';
 
 export type F24Values = F24 & { executionDate?: Day };
 
@@ -24,6 +25,7 @@ const RARE_BOXES = [
 
 const TaxpayerCard = ({ form }: { form: UseFormReturn<F24Values> }) => {
   const { t } = useTranslation();
+  const wrapping = useWrapping();
   const { control } = form;
   const values = form.watch();
   const [showsAll, setShowsAll] = useState(
@@ -46,6 +48,7 @@ const TaxpayerCard = ({ form }: { form: UseFormReturn<F24Values> }) => {
         name="taxpayerCode"
         label={t('taxes.f24.taxpayerCode')}
         valid={parseTaxCode(values.taxpayerCode).ok}
+        {...wrapping}
         {...LETTERS_AND_DIGITS}
       />
       <FormField

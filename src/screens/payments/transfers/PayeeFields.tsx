@@ -5,6 +5,7 @@ import { inGroupsOfFour } from '../../../../domain/text';
 import FormField from '../../components/FormField';
 import IconButton from '../../components/IconButton';
 import IbanField, { VALIDATED } from '../checkout/IbanField';
+import { useWrapping } from '../checkout/useWrapping';
 import PayeeSheet, { type Payee } from './PayeeSheet';
 import type { TransferForm } from './useTransferForm';
 
@@ -15,6 +16,7 @@ interface Props {
 
 const PayeeFields = ({ payment: { form, account }, ibanError }: Props) => {
   const { t } = useTranslation();
+  const wrapping = useWrapping();
   const [choosing, setChoosing] = useState(false);
 
   function choose({ name, iban }: Payee) {
@@ -28,6 +30,7 @@ const PayeeFields = ({ payment: { form, account }, ibanError }: Props) => {
       <FormField
         control={form.control}
         name="payeeName"
+        {...wrapping}
         label={t('transfers.payee')}
         placeholder={t('transfers.payeePlaceholder')}
         autoCapitalize="words"

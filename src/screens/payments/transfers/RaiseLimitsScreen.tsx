@@ -1,3 +1,4 @@
+import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { limitsInForce } from '../../../../domain/transfers/instantLimits';
 import { useFormat } from '../../../helper/useFormat';
@@ -10,10 +11,11 @@ import AuthorisationButtons from '../../auth/authorisation/AuthorisationButtons'
 import AuthorisationCard from '../../auth/authorisation/AuthorisationCard';
 import { useAuthorisation } from '../../auth/authorisation/useAuthorisation';
 import Card from '../../components/Card';
+import Divider from '../../components/Divider';
 import FactRow from '../../components/FactRow';
 import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
-import Text from '../../components/Text';
+import TileHeading from '../../components/TileHeading';
 import { showToast } from '../../components/toast';
 
 const RaiseLimitsScreen = ({
@@ -49,9 +51,12 @@ const RaiseLimitsScreen = ({
       }
     >
       <Card>
-        <Text role="heading" aria-level={2} variant="heading">
-          {t('transfers.limits.raising')}
-        </Text>
+        <TileHeading
+          icon={Zap}
+          title={t('transfers.limits.raising')}
+          subtitle={t('transfers.limits.inForce')}
+        />
+        <Divider />
         <FactRow
           label={t('transfers.limits.perPayment')}
           value={format.money(perPaymentCents)}

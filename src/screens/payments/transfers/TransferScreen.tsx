@@ -13,6 +13,7 @@ import Notice from '../../components/Notice';
 import SwitchRow from '../../components/SwitchRow';
 import PaymentAmountField from '../checkout/PaymentAmountField';
 import PaymentFormScreen from '../checkout/PaymentFormScreen';
+import { useWrapping } from '../checkout/useWrapping';
 import PayeeFields from './PayeeFields';
 import UnansweredNotice from './UnansweredNotice';
 import { useArrivalText } from './useArrivalText';
@@ -20,6 +21,7 @@ import { useTransferForm } from './useTransferForm';
 
 const TransferScreen = ({ route, navigation }: ScreenProps<'Transfer'>) => {
   const { t } = useTranslation();
+  const wrapping = useWrapping();
   const transfer = useTransferForm({ route, navigation });
   const {
     payment,
@@ -64,6 +66,7 @@ const TransferScreen = ({ route, navigation }: ScreenProps<'Transfer'>) => {
           counter={MAX_PURPOSE_LENGTH}
           autoComplete="off"
           autoCorrect
+          {...wrapping}
         />
       </Card>
       <Card padded={false} gap={0}>

@@ -2,12 +2,9 @@ import { useEffect } from 'react';
 import { checkedBy } from '../../../../domain/api/schemas';
 import type { Day } from '../../../../domain/calendar/days';
 import { parseAmount } from '../../../../domain/money/parseAmount';
-import { compactCode, inGroupsOfFour, tidyText } from '../../../../domain/text';
+import { compactCode, tidyText } from '../../../../domain/text';
 import { findInstantLimitBreach } from '../../../../domain/transfers/instantLimits';
-import {
-  transferPayloadSchema,
-  type TransferPayload,
-} from '../../../../domain/transfers/transfer';
+import { transferPayloadSchema } from '../../../../domain/transfers/transfer';
 import { useErrorText } from '../../../helper/useErrorText';
 import type { ScreenProps } from '../../../navigation/routes';
 import {
@@ -46,9 +43,6 @@ export function useTransferForm({
     schema,
     blank,
     prefill,
-    fromPrefill: ({ payload }) => ({
-      iban: inGroupsOfFour((payload as Partial<TransferPayload>).iban ?? ''),
-    }),
     toRequest: verifyPayee,
   });
   const { form, account, draftName } = payment;
