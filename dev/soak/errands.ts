@@ -24,14 +24,20 @@ export interface Errand {
 
 const someCents = (dice: Dice) => 100 + dice.below(9900);
 
+/** Now and then the last reply never reaches the customer, who starts over with the same key. */
+async function overBadLine<Result>(dice: Dice, attempt: () => Promise<Result>) {
+  if (dice.oneIn(10)) await insist(attempt);
+  return insist(attempt);
+}
+
 /** Keeps one idempotency key through every failure, as the app does. */
 async function pay(
-  { customer }: Errand,
+  { customer, dice }: Errand,
   prepare: () => Promise<OperationRequest>,
 ) {
   const body = { ...(await insist(prepare)), warningAcknowledged: true };
   const idempotencyKey = randomUUID();
-  return insist(async () => {
+  return overBadLine(dice, async () => {
     const operation = await customer.call(createOperation, {
       body,
       idempotencyKey,
@@ -85,7 +91,7 @@ async function trade({ customer, isins, dice }: Errand) {
     side: dice.pick(['buy', 'sell'] as const),
     quantity: `${2 + dice.below(8)}.${dice.below(10)}`,
   };
-  const order = await insist(async () => {
+  const order = await overBadLine(dice, async () => {
     const prepared = await customer.call(createOrder, { body, idempotencyKey });
     return prepared.status === 'awaitingAuth'
       ? investor.authorise(prepared)
