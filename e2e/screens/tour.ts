@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { TestBank } from '../../dev/testing/testBank';
 import { LANGUAGES, type Language } from '../../domain/language';
-import { test } from '../fixtures';
+import { expect, test } from '../fixtures';
 import { checkAccessibility } from '../support/accessibility';
 import type { Phone } from '../support/Phone';
 import { capture, setSafeArea, variantsFor } from '../support/screenshots';
@@ -39,6 +39,7 @@ export function tour(title: string, walk: (tools: TourTools) => Promise<void>) {
         const area = basename(info.titlePath[0]!, '.screens.ts');
         const shot: TourTools['shot'] = async (name, { loading } = {}) => {
           await (loading ? phone.waitUntilStill() : phone.settle());
+          await expect(page.getByTestId('still-loading')).toHaveCount(0);
           await (info.project.name === 'screens'
             ? capture(phone, language, `${area}-${name}`)
             : checkAccessibility(phone, name));

@@ -143,9 +143,9 @@ export class Phone extends Touchscreen {
     );
   }
 
-  /** Allows the camera and points it at a code, or at a blank wall. */
-  async showCamera(code?: ScannableCode) {
-    await this.around.fakeCamera.show(code);
+  /** Allows the camera and points it at some codes, or at a blank wall. */
+  async showCamera(...codes: ScannableCode[]) {
+    await this.around.fakeCamera.show(codes);
     await this.page.context().grantPermissions(['camera']);
   }
 

@@ -17,23 +17,27 @@ prepareZXingModule({
 
 const blankPicture = () => Buffer.alloc(WIDTH * HEIGHT, WHITE);
 
-async function pictureOf({ format, text }: ScannableCode) {
-  const { symbol, error } = await writeBarcode(text, { format });
-  if (error) throw new Error(error);
-  const scale = Math.floor(
-    Math.min((WIDTH * 0.9) / symbol.width, (HEIGHT * 0.6) / symbol.height),
-  );
-  const left = (WIDTH - symbol.width * scale) >> 1;
-  const top = (HEIGHT - symbol.height * scale) >> 1;
-
+/** The codes stand side by side, each in the middle of its share of the width. */
+async function pictureOf(codes: ScannableCode[]) {
   const picture = blankPicture();
-  symbol.data.forEach((shade, index) => {
-    if (shade) return;
-    const x = left + (index % symbol.width) * scale;
-    const y = top + Math.floor(index / symbol.width) * scale;
-    for (let row = y; row < y + scale; row++)
-      picture.fill(BLACK, row * WIDTH + x, row * WIDTH + x + scale);
-  });
+  const share = WIDTH / codes.length;
+  for (const [place, { format, text }] of codes.entries()) {
+    const { symbol, error } = await writeBarcode(text, { format });
+    if (error) throw new Error(error);
+    const scale = Math.floor(
+      Math.min((share * 0.9) / symbol.width, (HEIGHT * 0.6) / symbol.height),
+    );
+    const left = Math.round((place + 0.5) * share - (symbol.width * scale) / 2);
+    const top = Math.round((HEIGHT - symbol.height * scale) / 2);
+
+    symbol.data.forEach((shade, index) => {
+      if (shade) return;
+      const x = left + (index % symbol.width) * scale;
+      const y = top + Math.floor(index / symbol.width) * scale;
+      for (let row = y; row < y + scale; row++)
+        picture.fill(BLACK, row * WIDTH + x, row * WIDTH + x + scale);
+    });
+  }
   return picture;
 }
 
@@ -55,8 +59,8 @@ export function createFakeCamera(file: string) {
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${file}`,
     ],
-    async show(code?: ScannableCode) {
-      const picture = code ? await pictureOf(code) : blankPicture();
+    async show(codes: ScannableCode[]) {
+      const picture = await pictureOf(codes);
       // Written in place, since Chromium may have the file open.
       writeFileSync(file, oneFrameVideo(picture), { flag: 'r+' });
     },

@@ -1,4 +1,5 @@
 import { lazy, Suspense, type ComponentType } from 'react';
+import { View } from 'react-native';
 
 /** Keeps a heavy library out of start-up: it loads when the component is first drawn. */
 export function loadedOnUse<Props extends object>(
@@ -6,7 +7,7 @@ export function loadedOnUse<Props extends object>(
 ) {
   const Loaded = lazy(load);
   const LoadedOnUse = (props: Props) => (
-    <Suspense>
+    <Suspense fallback={<View testID="still-loading" />}>
       <Loaded {...props} />
     </Suspense>
   );
