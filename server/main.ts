@@ -1,6 +1,6 @@
 import closeWithGrace from 'close-with-grace';
 import { systemClock } from './clock';
-import { createLog } from './log';
+import { createLog, gatheredOutput } from './log';
 import { readSettings } from './environment';
 import { trySeal } from './signatures/seal';
 import { startServer } from './startServer';
@@ -9,7 +9,7 @@ import { exitWithReason } from './StartupError';
 const SHUTDOWN_LIMIT_MS = 25_000;
 
 async function main() {
-  const log = createLog('info');
+  const log = createLog('info', gatheredOutput());
   const settings = readSettings(process.env);
   await trySeal(settings, systemClock.now());
   const server = await startServer({ settings, clock: systemClock, log });

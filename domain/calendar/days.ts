@@ -14,12 +14,33 @@ const BANK_TIME_ZONE = 'Europe/Rome';
 export const formatInRome = (moment: Date, pattern: string) =>
   formatInTimeZone(moment, BANK_TIME_ZONE, pattern);
 
+/** Time zones are slow to look up, and nearly every question is about today. */
+function rememberingLast<Question, Answer>(
+  lookUp: (question: Question) => Answer,
+) {
+  let last: { question: Question; answer: Answer } | undefined;
+  return (question: Question) => {
+    if (!last || last.question !== question)
+      last = { question, answer: lookUp(question) };
+    return last.answer;
+  };
+}
+
+// Rome is a whole number of hours from UTC, so its day never turns within an hour.
+const dayOfHour = rememberingLast((hour: number) =>
+  formatInRome(new Date(hour * HOUR_MS), 'yyyy-MM-dd'),
+);
+
 export const romeDay = (moment: Date): Day =>
-  formatInRome(moment, 'yyyy-MM-dd');
+  dayOfHour(Math.floor(moment.getTime() / HOUR_MS));
+
+const timeOnClocks = rememberingLast((shown: string) =>
+  fromZonedTime(shown, BANK_TIME_ZONE).getTime(),
+);
 
 /** The moment at which Rome's clocks show `time` on `day`. */
 export const romeMoment = (day: Day, time = '00:00') =>
-  fromZonedTime(`${day}T${time}`, BANK_TIME_ZONE);
+  new Date(timeOnClocks(`${day}T${time}`));
 
 export const addDays = (day: Day, days: number): Day =>
   new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);

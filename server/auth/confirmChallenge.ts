@@ -3,6 +3,7 @@ import type { Proof } from '../../domain/auth/challenge';
 import { TRIES_PER_CHALLENGE } from '../../domain/auth/rules';
 import { audit } from '../audit';
 import type { Queries } from '../database/database';
+import { together } from '../database/together';
 import { Problem } from '../http/Problem';
 import type { Services } from '../services';
 import { hashCode, hashTerms, type Approval } from './approval';
@@ -128,12 +129,17 @@ export async function confirmChallenge<Result>(
         timingSafeEqual(codeHash, hashCode(settings, approval, code));
 
     const action = `${purpose} ${right ? 'approved' : 'refused'} by ${signature ? 'signature' : 'code'}`;
-    await audit(tx, { at: now, action, subject, customerId });
+    const event = { at: now, action, subject, customerId };
     if (right) {
-      await useUp(tx, challenge);
-      return onApproved(tx);
+      const [, , result] = await together(
+        () => audit(tx, event),
+        () => useUp(tx, challenge),
+        () => onApproved(tx),
+      );
+      return result;
     }
 
+    await audit(tx, event);
     const { lock, triesLeft } = await countWrongTry(
       tx,
       challenge,

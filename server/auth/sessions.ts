@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { IDLE_LIMIT_MS, SESSION_LIMIT_MS } from '../../domain/auth/rules';
 import { later } from '../clock';
+import { batched } from '../database/batched';
 import type { Queries } from '../database/database';
 import { Problem } from '../http/Problem';
 import type { Services } from '../services';
@@ -16,17 +17,25 @@ export async function startSession(tx: Queries, customerId: string, now: Date) {
   return { accessToken, expiresAt };
 }
 
-/** Only reads, so polling never keeps a sign-in alive. */
-export async function findSession(
-  { db, clock }: Services,
-  accessToken: string,
-) {
-  const tokenHash = sha256(accessToken);
-  const session = await db.first<{ customerId: string }>(
-    'select customer_id from sessions where token_hash = $1 and expires_at > $2',
-    [tokenHash, clock.now()],
+// The inner select hides the array's length, for which PostgreSQL would plan anew each time.
+const FIND_SESSIONS = `
+  select (select customer_id from sessions where token_hash = asked.hash and expires_at > $2)
+  from unnest((select $1::bytea[])) with ordinality asked (hash, place) order by place`;
+
+/** Only reads, so polling never keeps a sign-in alive. Requests that arrive together share a query. */
+export function sessionFinder({ db, clock }: Services) {
+  const lookUp = batched((tokenHashes: Buffer[]) =>
+    db.all<{ customerId: string | null }>(FIND_SESSIONS, [
+      tokenHashes,
+      clock.now(),
+    ]),
   );
-  return session && { customerId: session.customerId, tokenHash };
+
+  return async (accessToken: string) => {
+    const tokenHash = sha256(accessToken);
+    const { customerId } = (await lookUp(tokenHash)) ?? {};
+    return customerId ? { customerId, tokenHash } : undefined;
+  };
 }
 
 export async function extendSession(

@@ -8,6 +8,7 @@ import {
 import { Problem } from '../http/Problem';
 import type { Log } from '../log';
 import { StartupError } from '../StartupError';
+import { GatheringSocket } from './GatheringSocket';
 import { createPool } from './pool';
 
 /** Plain SQL, prepared on first use. Columns come back in camelCase. */
@@ -103,7 +104,13 @@ export async function openDatabase(
   log: Log,
 ): Promise<Database> {
   const pool = createPool(
-    { connectionString: url, max: poolSize, types: columnTypes },
+    {
+      connectionString: url,
+      max: poolSize,
+      types: columnTypes,
+      pipeline: true,
+      stream: () => new GatheringSocket(),
+    },
     log,
   );
 

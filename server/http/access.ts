@@ -3,7 +3,7 @@ import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { timingSafeEqual } from 'node:crypto';
 import type { Access } from '../../domain/api/endpoint';
 import { MINUTE_MS } from '../../domain/calendar/days';
-import { findSession } from '../auth/sessions';
+import { sessionFinder } from '../auth/sessions';
 import type { Services } from '../services';
 import { sha256 } from '../sha256';
 import { Problem } from './Problem';
@@ -19,21 +19,21 @@ export const callerOf = (response: Response): Caller => response.locals;
 const bearerOf = (request: Request) =>
   /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
-function identify(
-  access: Exclude<Access, 'public'>,
-  services: Services,
-): RequestHandler {
-  const { BACKOFFICE_KEY, NETWORK_KEY } = services.settings;
-  const keyHash = sha256(
-    access === 'backoffice' ? BACKOFFICE_KEY : NETWORK_KEY,
-  );
-
+function identifyCustomer(services: Services): RequestHandler {
+  const findSession = sessionFinder(services);
   return async (request, response, next) => {
     const bearer = bearerOf(request);
-    const caller = callerOf(response);
-    if (bearer && access === 'customer')
-      caller.session = await findSession(services, bearer);
-    else if (bearer) caller.holdsKey = timingSafeEqual(sha256(bearer), keyHash);
+    if (bearer) callerOf(response).session = await findSession(bearer);
+    next();
+  };
+}
+
+function identifyKeyHolder(key: string): RequestHandler {
+  const keyHash = sha256(key);
+  return (request, response, next) => {
+    const bearer = bearerOf(request);
+    if (bearer)
+      callerOf(response).holdsKey = timingSafeEqual(sha256(bearer), keyHash);
     next();
   };
 }
@@ -60,8 +60,14 @@ export function accessGuards(services: Services) {
       ),
   });
 
+  const identify = {
+    customer: identifyCustomer(services),
+    backoffice: identifyKeyHolder(services.settings.BACKOFFICE_KEY),
+    network: identifyKeyHolder(services.settings.NETWORK_KEY),
+  };
+
   return (access: Access): RequestHandler[] =>
     access === 'public'
       ? [limiter]
-      : [identify(access, services), limiter, refuseStrangers];
+      : [identify[access], limiter, refuseStrangers];
 }

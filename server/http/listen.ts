@@ -1,20 +1,22 @@
+import type { Express } from 'express';
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { StartupError } from '../StartupError';
+import { messageClassesFor } from './messageClasses';
 
 // Longer than a load balancer's usual minute, so that it never reuses a closing connection.
 const KEEP_ALIVE_MS = 65_000;
 const DRAIN_CHECK_MS = 50;
 
 export async function listen(
-  app: RequestListener,
+  app: Express,
   { host, port, setting }: { host: string; port: number; setting: string },
 ) {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, app).listen(
-    port,
-    host,
-  );
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS, ...messageClassesFor(app) },
+    app,
+  ).listen(port, host);
   await once(server, 'listening').catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new StartupError(

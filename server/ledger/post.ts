@@ -54,26 +54,30 @@ export const searchTextOf = (
     .slice(0, MAX_SEARCH_CHARACTERS)
     .toWellFormed();
 
+// The accounts are read from the legs: given as an array, they make PostgreSQL plan anew each time.
 const POST = `
-  with written as (
+  with legs as (
+    select * from json_to_recordset($2) as legs (leg smallint, "accountId" uuid,
+      "bankAccount" text, "amountCents" bigint, description text, counterparty text,
+      category text, "operationId" uuid, search text)
+  ), written as (
     insert into entries (posting_key, leg, account_id, bank_account, amount_cents, booking_date,
       value_date, description, counterparty, category, operation_id, search, recorded_at)
     select $1, leg, "accountId", "bankAccount", "amountCents", $3,
       $4, description, counterparty, category, "operationId", search, $5
-    from json_to_recordset($2) as legs (leg smallint, "accountId" uuid, "bankAccount" text,
-      "amountCents" bigint, description text, counterparty text, category text,
-      "operationId" uuid, search text)
+    from legs
     on conflict (posting_key, leg) do nothing
     returning account_id, amount_cents
   ), freed as (
-    delete from holds where id = $6 and account_id = any($7) returning account_id, amount_cents
+    delete from holds where id = $6 and account_id = any(array(select "accountId" from legs))
+    returning account_id, amount_cents
   ), moved as (
     update accounts set
       balance_cents = balance_cents
         + (select coalesce(sum(amount_cents), 0) from written where account_id = accounts.id),
       held_cents = held_cents
         - (select coalesce(sum(amount_cents), 0) from freed where account_id = accounts.id)
-    where id = any($7)
+    where id = any(array(select "accountId" from legs))
   )
   select from written limit 1`;
 
@@ -108,7 +112,6 @@ export async function post(db: Queries, posting: Posting) {
     posting.valueDate ?? bookingDate,
     posting.at,
     posting.holdId,
-    accountIds,
   ]);
   return written > 0;
 }

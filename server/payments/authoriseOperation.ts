@@ -7,6 +7,7 @@ import { confirmChallenge } from '../auth/confirmChallenge';
 import { issueChallenge } from '../auth/issueChallenge';
 import { later } from '../clock';
 import type { Queries } from '../database/database';
+import { together } from '../database/together';
 import { Problem } from '../http/Problem';
 import { enqueue } from '../jobs/job';
 import { placeHold } from '../ledger/holds';
@@ -60,13 +61,7 @@ const MARK_AUTHORISED = `
     next_attempt_at = $5, release_hold_at = $6
   where id = $1 and status = 'awaitingAuth' returning ${OPERATION_COLUMNS}`;
 
-/** The cap check, the hold and the dispatch job commit together or not at all. */
-async function commitPayment(tx: Queries, open: OwnedOperation, now: Date) {
-  enforceLimits({
-    ...open,
-    spentTodayCents: await spentTodayCents(tx, open.customerId, now),
-  });
-
+function markAuthorised(tx: Queries, open: OwnedOperation, now: Date) {
   // Midnight or a cut-off may have passed since the payment was prepared.
   const handler = HANDLERS[open.kind];
   const today = romeDay(now);
@@ -74,7 +69,7 @@ async function commitPayment(tx: Queries, open: OwnedOperation, now: Date) {
   const executionDate = handler.executionDate?.(wanted, now) ?? wanted;
   const leavesNow = executionDate === today;
 
-  const operation = await tx
+  return tx
     .first<OwnedOperation>(MARK_AUTHORISED, [
       open.id,
       now,
@@ -88,13 +83,26 @@ async function commitPayment(tx: Queries, open: OwnedOperation, now: Date) {
         ? new Problem('alreadyPaid')
         : error;
     });
+}
+
+/** The cap check, the hold and the dispatch job commit together or not at all. */
+async function commitPayment(tx: Queries, open: OwnedOperation, now: Date) {
+  const [spentBefore, operation] = await together(
+    () => spentTodayCents(tx, open.customerId, now),
+    () => markAuthorised(tx, open, now),
+  );
+  enforceLimits({ ...open, spentTodayCents: spentBefore });
   if (!operation) throw new Problem('operationNotOpen');
 
-  await handler.onAuthorised?.(tx, operation, now);
-  await countQuickRepeatUse(tx, operation, now);
-  if (operation.funds === 'held') await placeHold(tx, holdFor(operation, now));
-  if (leavesNow)
-    await enqueue(tx, dispatchPayment, { id: operation.id, attempts: 0 });
+  const { id, kind, funds, executionDate } = operation;
+  await together(
+    async () => HANDLERS[kind].onAuthorised?.(tx, operation, now),
+    () => countQuickRepeatUse(tx, operation, now),
+    async () => funds === 'held' && placeHold(tx, holdFor(operation, now)),
+    async () =>
+      executionDate === romeDay(now) &&
+      enqueue(tx, dispatchPayment, { id, attempts: 0 }),
+  );
   return operation;
 }
 

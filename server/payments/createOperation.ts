@@ -1,6 +1,6 @@
 import stableJson from 'fast-json-stable-stringify';
 import { spendableCents } from '../../domain/accounts/account';
-import { romeDay, type Day } from '../../domain/calendar/days';
+import { romeDay, romeMoment, type Day } from '../../domain/calendar/days';
 import type { Language } from '../../domain/language';
 import type { OperationRequest } from '../../domain/payments/api';
 import { FEE_CENTS } from '../../domain/payments/fees';
@@ -19,7 +19,7 @@ import {
   findOperation,
   isClaimed,
   OPERATION_COLUMNS,
-  spentTodayCents,
+  SPENT_TODAY,
   STANDS,
 } from './operations';
 import type { OwnedOperation } from './paymentHandler';
@@ -36,15 +36,17 @@ interface History {
   earlierId: string | null;
   sameRequest: boolean | null;
   similarPaymentAt: string | null;
+  spentTodayCents: number;
 }
 
 const READ_HISTORY = `
-  select language, earlier.id as earlier_id, earlier.request_hash = $3 as same_request,
+  select language, ${SPENT_TODAY},
+    earlier.id as earlier_id, earlier.request_hash = $4 as same_request,
     (select max(authorised_at) from operations
-     where customer_id = $1 and authorised_at > $4 and destination = $5 and amount_cents = $6
+     where customer_id = $1 and authorised_at > $5 and destination = $6 and amount_cents = $7
        and ${STANDS}) as similar_payment_at
   from customers
-  left join operations earlier on earlier.customer_id = $1 and earlier.idempotency_key = $2
+  left join operations earlier on earlier.customer_id = $1 and earlier.idempotency_key = $3
   where customers.id = $1`;
 
 const INSERT_OPERATION = `
@@ -71,6 +73,7 @@ async function examine(
   services: Services,
   customerId: string,
   request: OperationRequest,
+  { spentTodayCents }: History,
 ) {
   const { db, clock } = services;
   const { kind } = request;
@@ -102,7 +105,7 @@ async function examine(
     kind,
     amountCents,
     feeCents,
-    spentTodayCents: await spentTodayCents(db, customerId, now),
+    spentTodayCents,
     spendableCents: futureDated ? undefined : spendableCents(account),
   });
   return {
@@ -132,6 +135,7 @@ export async function createOperation(
 
   const history = await db.find<History>(READ_HISTORY, [
     customerId,
+    romeMoment(romeDay(now)),
     idempotencyKey,
     requestHash,
     later(now, -(rules.duplicateWindowMs ?? 0)),
@@ -143,7 +147,7 @@ export async function createOperation(
     return findOperation(db, customerId, history.earlierId);
   }
 
-  const examined = await examine(services, customerId, request);
+  const examined = await examine(services, customerId, request, history);
   const { payee, description } = rules.summarise(
     { ...examined, payload },
     history.language,

@@ -20,18 +20,21 @@ export const findOperation = (
     [customerId, operationId],
   );
 
-/** What counts toward the daily cap: all that was authorised today and still stands. */
+/** What counts toward the daily cap of customer $1: all that was authorised since $2 and stands. */
+export const SPENT_TODAY = `(
+  select coalesce(sum(amount_cents), 0)::bigint from operations
+  where customer_id = $1 and authorised_at >= $2 and ${STANDS}) as spent_today_cents`;
+
 export async function spentTodayCents(
   db: Queries,
   customerId: string,
   now: Date,
 ) {
-  const { cents } = await db.find<{ cents: number }>(
-    `select coalesce(sum(amount_cents), 0)::bigint as cents from operations
-     where customer_id = $1 and authorised_at >= $2 and ${STANDS}`,
+  const row = await db.find<{ spentTodayCents: number }>(
+    `select ${SPENT_TODAY}`,
     [customerId, romeMoment(romeDay(now))],
   );
-  return cents;
+  return row.spentTodayCents;
 }
 
 export const isClaimed = async (db: Queries, claim: string) =>
