@@ -8,7 +8,7 @@ import type { Queries } from '../database/database';
 import { Problem } from '../http/Problem';
 import type { Services } from '../services';
 
-export const ACCOUNT_COLUMNS = `id, iban, type, custom_name, colour, hidden, overdraft_cents,
+export const ACCOUNT_COLUMNS = `id, customer_id, iban, type, custom_name, colour, hidden, overdraft_cents,
   balance_cents - held_cents as available_balance_cents,
   balance_cents as accounting_balance_cents, 'EUR' as currency`;
 

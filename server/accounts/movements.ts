@@ -32,7 +32,8 @@ export async function findMovement(
        select ${MOVEMENT_COLUMNS} from ${PENDING} where id = $4::uuid
        union all
        select ${MOVEMENT_COLUMNS} from ${BOOKED}
-       where id = $3 or (posting_key = 'operation:' || $4 and category <> 'fees')
+       where id = $3 or (category <> 'fees'
+         and posting_key in ('operation:' || $4, 'order:' || $4, 'application:' || $4))
      ) movements
      where account_id = (select id from accounts where id = $2 and customer_id = $1)`,
     [customerId, accountId, entryId, holdId],

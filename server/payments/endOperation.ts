@@ -1,30 +1,24 @@
+import { romeDay } from '../../domain/calendar/days';
 import { KIND_RULES } from '../../domain/payments/kinds';
 import type { CommonReason } from '../../domain/payments/operation';
 import { findCustomer } from '../customers/customers';
 import type { Queries } from '../database/database';
+import { feeLegs } from '../ledger/feeLegs';
 import { releaseHold } from '../ledger/holds';
-import { post, type Leg } from '../ledger/post';
+import { post } from '../ledger/post';
 import { HANDLERS } from './handlers';
 import { movementOf } from './movementOf';
 import { OPERATION_COLUMNS } from './operations';
 import type { OwnedOperation, Verdict } from './paymentHandler';
 
-const FEE = { it: 'Commissione', en: 'Fee' };
-
-/** A fee is a movement of its own, as on any Italian statement. */
-async function feeLegs(tx: Queries, operation: OwnedOperation): Promise<Leg[]> {
+async function feeOf(tx: Queries, operation: OwnedOperation) {
   if (operation.feeCents === 0) return [];
   const { language } = await findCustomer(tx, operation.customerId);
-  return [
-    {
-      ...movementOf(operation),
-      amountCents: -operation.feeCents,
-      description: `${FEE[language]} · ${KIND_RULES[operation.kind].title[language]}`,
-      counterparty: null,
-      category: 'fees',
-    },
-    { bankAccount: 'fees', amountCents: operation.feeCents },
-  ];
+  const chargedFor = KIND_RULES[operation.kind].title[language];
+  return feeLegs(
+    { ...operation, chargedFor, operationId: operation.id },
+    language,
+  );
 }
 
 /** Books or releases a payment that was sent. Only the first verdict counts. */
@@ -60,7 +54,7 @@ export async function settle(
     at: now,
     holdId: operation.id,
     legs: [
-      ...(await feeLegs(tx, operation)),
+      ...(await feeOf(tx, operation)),
       { ...movementOf(operation), amountCents: -amountCents },
       {
         ...(verdict.credit ?? { bankAccount: handler.settlementAccount }),
@@ -70,7 +64,7 @@ export async function settle(
   });
 }
 
-/** Ends a payment whose money was never touched. Gives nothing if it is past that point. */
+/** Ends a payment that is unauthorised or waiting for its day. Gives nothing if it is past that point. */
 export async function closeUnpaid(
   tx: Queries,
   operationId: string,
@@ -78,17 +72,22 @@ export async function closeUnpaid(
   now: Date,
 ) {
   const operation = await tx.first<OwnedOperation>(
-    `update operations set status = $2, reason = $3, settled_at = $4
-     where id = $1 and status in ('awaitingAuth', 'pending') and funds = 'untouched'
+    `update operations
+     set status = $2, reason = $3, settled_at = $4,
+         funds = case funds when 'held' then 'released' else funds end
+     where id = $1 and status in ('awaitingAuth', 'pending') and attempts = 0
+       and (funds = 'untouched' or execution_date > $5)
      returning ${OPERATION_COLUMNS}`,
     [
       operationId,
       reason === 'insufficientFunds' ? 'failed' : 'rejected',
       reason,
       now,
+      romeDay(now),
     ],
   );
   if (operation?.authorisedAt)
     await HANDLERS[operation.kind].onEnded?.(tx, operation);
+  if (operation?.funds === 'released') await releaseHold(tx, operation.id);
   return operation;
 }

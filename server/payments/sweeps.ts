@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../domain/calendar/days';
 import { later } from '../clock';
 import type { Queries } from '../database/database';
+import { eachApart } from '../jobs/eachApart';
 import { enqueue } from '../jobs/job';
 import type { Sweep } from '../jobs/sweeps';
 import { releaseHold, tryHold } from '../ledger/holds';
@@ -16,7 +17,7 @@ type Due = OwnedOperation & { attempts: number };
 const BEAT_MS = 400;
 const BATCH_SIZE = 1000;
 
-/** Acts on each payment that is due, in a transaction of its own, checking again under the lock. */
+/** Another process may have got there first, so each payment is checked again under its lock. */
 const forEachDue = (
   name: string,
   isDue: string,
@@ -24,22 +25,20 @@ const forEachDue = (
 ): Sweep => ({
   name,
   everyMs: BEAT_MS,
-  async run({ db, clock }) {
+  async run(services) {
+    const { db, clock } = services;
     const due = await db.all<{ id: string }>(
       `select id from operations where ${isDue} order by authorised_at limit ${BATCH_SIZE}`,
       [clock.now()],
     );
-    for (const { id } of due) {
-      await db.transaction(async tx => {
-        const now = clock.now();
-        const operation = await tx.first<Due>(
-          `select ${OPERATION_COLUMNS}, attempts from operations
+    await eachApart(services, due, async (tx, { id }, now) => {
+      const operation = await tx.first<Due>(
+        `select ${OPERATION_COLUMNS}, attempts from operations
            where id = $2 and ${isDue} for no key update`,
-          [now, id],
-        );
-        if (operation) await act(tx, operation, now);
-      });
-    }
+        [now, id],
+      );
+      if (operation) await act(tx, operation, now);
+    });
   },
 });
 

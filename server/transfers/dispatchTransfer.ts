@@ -96,6 +96,9 @@ async function payOtherBank(
 
   if (mayHaveLeft) {
     const report = await askStatus(gateways.clearing, message, clock.now());
+    // This is the decision on the first copy, so asking again would never change it.
+    if (report.status === 'rejected' && report.reason === DUPLICATE)
+      return { status: 'rejected', reason: DUPLICATE };
     if (report.reason !== NEVER_RECEIVED) return verdictOf(report);
   }
   // Every copy has the same id, so only the first to arrive is paid.

@@ -181,3 +181,17 @@ test('paid payees are offered again, and the same amount again draws a warning',
     { name: 'Ugo Re', iban: second.iban },
   ]);
 });
+
+test('one that the payee’s bank takes for a duplicate ends, and is not asked about for ever', async () => {
+  const anna = await bank.newCustomer({ balanceCents: 10_000 });
+  const payee = await newPayee(bank, { outcome: 'reject', reason: 'AM05' });
+  expect(await anna.pay(await transferRequest(anna, payee))).toMatchObject({
+    status: 'rejected',
+    reason: 'AM05',
+  });
+  expect(await payee.seen()).toMatchObject({ transfers: 1, statusRequests: 1 });
+  expect(await anna.balances()).toEqual({
+    available: 10_000,
+    accounting: 10_000,
+  });
+});

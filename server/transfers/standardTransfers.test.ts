@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { bankForTests } from '../../dev/testing/bankForTests';
+import { jamRow } from '../../dev/testing/jamRow';
 import { newPayee } from '../../dev/testing/newPayee';
 import { transferRequest } from '../../dev/transferRequest';
 import {
@@ -58,6 +59,38 @@ test('after the cut-off the money is held, over Easter, until the next working d
     status: 'executed',
   });
   expect(await payee.seen()).toMatchObject({ receivedCents: 4000 });
+});
+
+test('one that is held over the weekend can be cancelled, until it leaves', async () => {
+  const kept = await ordered('2027-03-05T19:00:00+01:00');
+  const { anna, payee, transfer, outcomeAt } = await ordered(
+    '2027-03-05T19:00:00+01:00',
+  );
+  await anna.call(cancelOperation, { params: { id: transfer.id } });
+  expect(await anna.balances()).toEqual({
+    available: 10_000,
+    accounting: 10_000,
+  });
+
+  const monday = '2027-03-08T00:01:00+01:00';
+  expect(await outcomeAt(monday)).toMatchObject({ reason: 'cancelled' });
+  expect(await payee.seen()).toMatchObject({ transfers: 0 });
+  await kept.anna.signIn();
+  await expect(
+    kept.anna.call(cancelOperation, { params: { id: kept.transfer.id } }),
+  ).rejects.toMatchObject({ code: 'operationNotCancellable' });
+  expect(await kept.outcomeAt(monday)).toMatchObject({ status: 'executed' });
+});
+
+test('a scheduled transfer that cannot be started holds up no other', async () => {
+  const stuck = await ordered('2027-03-09T09:00:00Z', '2027-03-11');
+  const next = await ordered('2027-03-09T10:00:00Z', '2027-03-11');
+  const mend = await jamRow(bank, 'operations', 'id', stuck.transfer.id);
+
+  const itsDay = '2027-03-11T09:00:00Z';
+  expect(await next.outcomeAt(itsDay)).toMatchObject({ status: 'executed' });
+  await mend();
+  expect(await stuck.outcomeAt(itsDay)).toMatchObject({ status: 'executed' });
 });
 
 test('a future-dated transfer holds nothing, and runs once even if its day was missed', async () => {
