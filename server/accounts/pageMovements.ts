@@ -24,6 +24,9 @@ type Row = Movement & { position: number };
 /** A cursor is the place of the last row read, so newer rows cannot shift a page. */
 const cursorOf = (row: Row) => `${row.bookingDate}_${row.position}_${row.id}`;
 
+// JSON leaves out what is undefined, and copying a row whole is far quicker than picking from it.
+const toMovement = (row: Row) => ({ ...row, position: undefined }) as Movement;
+
 const BEFORE_FIRST_ROW = '2999-12-31_0_0';
 
 function readCursor(cursor: string) {
@@ -49,8 +52,8 @@ export async function pageMovements(
     conditions.push(`pending = ${bind(filter.status === 'pending')}`);
   const filtered = conditions.length > 0;
   const wanted = ['account_id = $2', ...conditions].join(' and ');
-  // In the text, since PostgreSQL plans anew each time when the limit is a parameter.
-  const rowsToRead = limit + 1;
+  // Hidden from the planner, which expects a short history and would read all of it, then sort.
+  const rowsToRead = `(select ${bind(limit + 1)}::int)`;
 
   const bookedPage = `from ${BOOKED}
     where ${wanted} and (booking_date, position) < ($3, $4)
@@ -73,7 +76,7 @@ export async function pageMovements(
 
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    items: rows.slice(0, limit).map(({ position, ...movement }) => movement),
+    items: rows.slice(0, limit).map(toMovement),
     nextCursor: last && cursorOf(last),
   };
 }

@@ -102,12 +102,14 @@ export async function openDatabase(
   url: string,
   poolSize: number,
   log: Log,
+  options?: string,
 ): Promise<Database> {
   const pool = createPool(
     {
       connectionString: url,
       max: poolSize,
       types: columnTypes,
+      options,
       pipeline: true,
       stream: () => new GatheringSocket(),
     },
