@@ -17,10 +17,11 @@ const BODY_BYTES = 100_000;
 // The back office uploads PDFs and pictures.
 const BACKOFFICE_BODY_BYTES = 10_000_000;
 
-function bodyParsers({ access, body, consumes }: Endpoint) {
+function bodyParsers({ access, body, consumes, method }: Endpoint) {
   const limit = access === 'backoffice' ? BACKOFFICE_BODY_BYTES : BODY_BYTES;
   if (consumes) return [express.text({ limit, type: '*/xml' })];
-  return body ? [express.json({ limit })] : [];
+  if (body) return [express.json({ limit })];
+  return method === 'GET' ? [] : [express.raw({ limit, type: '*/*' })];
 }
 
 function readIdempotencyKey(request: Request) {
