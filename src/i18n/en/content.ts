@@ -6,7 +6,7 @@ export const words: typeof italian.words = {
     own: 'Where your {{amount}} works',
     hidden: 'Where your money works',
     example: 'Where {{amount}} saved with us works',
-    basis: 'In proportion to our loans on {{day}}',
+    basis: 'Based on our loans at {{day}}',
     note: 'This is a proportion, not a trace of single euros: everyone’s deposits fund each loan together.',
     unpublished:
       'We lend savings to social and international cooperation, the environment, culture, renewable energy and organic farming. The figures will appear here once they are published.',
@@ -38,7 +38,6 @@ export const words: typeof italian.words = {
   projects: 'Funded projects',
   reading: 'Worth reading',
   talk: 'Talk to us',
-  all: 'All',
   allProjects: 'All projects',
   allArticles: 'All articles',
   showAll: 'Show everything',

@@ -13,7 +13,7 @@ export const words: typeof italian.words = {
     unopened: 'To open · {{pages}}',
     opened: 'Opened · {{pages}}',
     readOnly: 'Read-only · {{pages}}',
-    signed: 'Signed copy, with the bank’s seal',
+    signed: 'Signed copy, sealed',
   },
   pages_one: '1 page',
   pages_other: '{{count}} pages',

@@ -36,7 +36,6 @@ export const words = {
   projects: 'Progetti finanziati',
   reading: 'Da leggere',
   talk: 'Parla con noi',
-  all: 'Tutti',
   allProjects: 'Tutti i progetti',
   allArticles: 'Tutti gli articoli',
   showAll: 'Mostra tutto',

@@ -133,7 +133,7 @@ export const words = {
       cancelled: 'Ordine annullato',
       rejected: 'Ordine rifiutato',
     },
-    authorised: 'Autorizzato da te',
+    authorised: 'Autorizzato',
     cancelRequested: 'Annullamento richiesto',
     waiting: 'In attesa del mercato',
     held: 'Importo accantonato',

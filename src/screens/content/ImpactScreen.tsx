@@ -20,6 +20,7 @@ import ArticleRow from './articles/ArticleRow';
 import { useArticles } from './articles/useArticles';
 import DepositSplitCard from './impact/DepositSplitCard';
 import FundedProjects from './impact/FundedProjects';
+import BranchesLink from './reach/BranchesLink';
 
 const PROJECTS_SHOWN = 6;
 const ARTICLES_SHOWN = 3;
@@ -33,7 +34,6 @@ const ImpactScreen = () => {
   const projects = useArticles({ kind: 'project' }, PROJECTS_SHOWN);
   const articles = useArticles({ kind: 'article' }, ARTICLES_SHOWN);
   const depositCents = depositCentsOf(accounts.currentData?.items ?? []);
-  const openBranches = () => navigation.navigate('Branches');
   const refresh = () =>
     Promise.all([
       signedIn && accounts.refetch(),
@@ -58,7 +58,7 @@ const ImpactScreen = () => {
             icon={MapPin}
             tone="onBand"
             label={t('content.branches.title')}
-            onPress={openBranches}
+            onPress={() => navigation.navigate('Branches')}
           />
         </>
       }
@@ -85,7 +85,7 @@ const ImpactScreen = () => {
         <Section
           title={t('content.reading')}
           action={{
-            label: t('content.all'),
+            label: t('common.seeAll'),
             spokenLabel: t('content.allArticles'),
             onPress: () => navigation.navigate('Articles', { kind: 'article' }),
           }}
@@ -99,13 +99,7 @@ const ImpactScreen = () => {
       )}
       <Section title={t('content.talk')}>
         <RowGroup>
-          <ListRow
-            chevron
-            icon={MapPin}
-            title={t('content.branches.invitation')}
-            subtitle={t('content.branches.title')}
-            onPress={openBranches}
-          />
+          <BranchesLink />
           <ListRow
             chevron
             icon={Headset}

@@ -30,7 +30,7 @@ In un inverno la cooperativa ha raccolto 412 soci, compresi molti emigrati in Be
 > «Prima, quando soffiava forte, non dormivo per il rumore. Adesso non dormo perché guardo il contatore.»
 
 Oggi l’impianto produce quasi il doppio di quanto il paese consuma. Pagata la rata, l’assemblea decide che fare del resto. Il primo anno ha rimesso in strada lo scuolabus. Il secondo ha discusso fino all’una di notte, e poi ha assunto un’infermiera.`,
-      en: `In Roccaventosa the wind had always been a fault. It tore washing from the lines and tiles from the roofs, and those who left counted it among their reasons. When a company came asking to rent the ridge for thirty years, the council very nearly said yes.
+      en: `In Roccaventosa the wind had always been a nuisance. It tore washing from the lines and tiles from the roofs, and those who left counted it among their reasons. When a company came asking to rent the ridge for thirty years, the council very nearly said yes.
 
 It was the pharmacist, Ada Colavita, who did the sums on the back of a prescription: the village would keep three euros in every hundred. She suggested keeping all of them.
 

@@ -19,7 +19,7 @@ const FundedProjects = ({
     <Section
       title={t('content.projects')}
       action={{
-        label: t('content.all'),
+        label: t('common.seeAll'),
         spokenLabel: t('content.allProjects'),
         onPress: () => navigation.navigate('Articles', { kind: 'project' }),
       }}

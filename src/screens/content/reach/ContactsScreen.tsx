@@ -1,17 +1,15 @@
 import Headset from 'lucide-react-native/icons/headset';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../../i18n/useLanguage';
-import type { ScreenProps } from '../../../navigation/routes';
 import { useListContactsQuery } from '../../../store/api/content';
 import IntroCard from '../../components/IntroCard';
-import ListRow from '../../components/ListRow';
 import QueryState from '../../components/QueryState';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
+import BranchesLink from './BranchesLink';
 import ContactRow from './ContactRow';
 
-const ContactsScreen = ({ navigation }: ScreenProps<'Contacts'>) => {
+const ContactsScreen = () => {
   const { t } = useTranslation();
   const query = useListContactsQuery({ query: { language: useLanguage() } });
 
@@ -32,13 +30,7 @@ const ContactsScreen = ({ navigation }: ScreenProps<'Contacts'>) => {
         )}
       </QueryState>
       <RowGroup>
-        <ListRow
-          chevron
-          icon={MapPin}
-          title={t('content.branches.invitation')}
-          subtitle={t('content.branches.title')}
-          onPress={() => navigation.navigate('Branches')}
-        />
+        <BranchesLink />
       </RowGroup>
     </Screen>
   );

@@ -64,14 +64,12 @@ const InstrumentScreen = ({ route, navigation }: ScreenProps<'Instrument'>) => {
         )
       }
     >
-      <QueryState query={query}>
-        {instrument => (
-          <>
-            <PriceHistoryCard instrument={instrument} />
-            {!traded && <Notice message={t('errors.instrumentNotTraded')} />}
-          </>
-        )}
+      <QueryState query={{ ...query, data: known }}>
+        {quoted => <PriceHistoryCard instrument={quoted} />}
       </QueryState>
+      {query.data && !traded && (
+        <Notice message={t('errors.instrumentNotTraded')} />
+      )}
       {position && (
         <PositionSection position={position} bond={query.data?.bond} />
       )}

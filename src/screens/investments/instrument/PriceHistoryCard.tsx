@@ -24,7 +24,14 @@ const DATES_HEIGHT = 21;
 
 const priceOf = ({ price }: DailyPrice) => Number(price);
 
-const PriceHistoryCard = ({ instrument }: { instrument: Instrument }) => {
+interface Props {
+  instrument: Pick<
+    Instrument,
+    'isin' | 'instrumentType' | 'lastPrice' | 'priceDate'
+  >;
+}
+
+const PriceHistoryCard = ({ instrument }: Props) => {
   const { t } = useTranslation();
   const format = useInvestmentFormat();
   const errorText = useErrorText();

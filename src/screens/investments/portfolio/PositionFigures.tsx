@@ -37,8 +37,9 @@ const useStyles = makeStyles(({ largeText }) => ({
   figures: { flexGrow: 1, flexShrink: 1, gap: 1 },
   line: {
     flexDirection: largeText ? 'column' : 'row',
-    justifyContent: 'space-between',
+    flexWrap: largeText ? 'nowrap' : 'wrap',
     columnGap: space.md,
   },
-  words: { flexShrink: 1 },
+  // A long figure moves below, so that it cannot squeeze the name.
+  words: largeText ? {} : { flexGrow: 1, flexShrink: 1, flexBasis: '52%' },
 }));
