@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { chromiumPath } from '../dev/chromium';
+import { CHROMIUM_ARGS, chromiumPath } from '../dev/chromium';
 import { BUILD_FOLDER } from '../dev/preview/buildPreview';
 import { startPreview } from '../dev/preview/startPreview';
 import { startTestBank, type TestBank } from '../dev/testing/testBank';
@@ -63,7 +63,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   launchOptions: [
     ({ fakeCamera }, use) =>
-      use({ executablePath: chromiumPath(), args: fakeCamera.chromiumArgs }),
+      use({
+        executablePath: chromiumPath(),
+        args: [...CHROMIUM_ARGS, ...fakeCamera.chromiumArgs],
+      }),
     { scope: 'worker' },
   ],
 
