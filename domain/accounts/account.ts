@@ -19,6 +19,7 @@ export type AccountColour = (typeof ACCOUNT_COLOURS)[number];
 
 export const accountSchema = object({
   id: id(),
+  customerId: id(),
   iban: string().required(),
   type: oneOf(ACCOUNT_TYPES),
   customName: string().defined().nullable(),

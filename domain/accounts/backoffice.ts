@@ -1,5 +1,13 @@
 import { endpoint } from '../api/endpoint';
-import { cents, day, id, idParams, line, oneOf } from '../api/schemas';
+import {
+  cents,
+  day,
+  id,
+  idParams,
+  line,
+  nullAsAbsent,
+  oneOf,
+} from '../api/schemas';
 import { object, string } from '../api/yup';
 import { ACCOUNT_TYPES } from './account';
 import { CATEGORIES, categoryNamed } from './categories';
@@ -34,10 +42,10 @@ export const bookMovement = endpoint({
     category: oneOf(CATEGORIES)
       .optional()
       .transform((name: unknown) =>
-        typeof name === 'string' ? categoryNamed(name) : (name ?? undefined),
+        typeof name === 'string' ? categoryNamed(name) : nullAsAbsent(name),
       ),
-    bookingDate: day().optional(),
-    valueDate: day().optional(),
+    bookingDate: day().optional().transform(nullAsAbsent),
+    valueDate: day().optional().transform(nullAsAbsent),
   }),
   response: movementSchema,
   status: 201,

@@ -89,6 +89,9 @@ export const parsedBy = (parse: (text: string) => Parsed<string>) =>
     return parsed?.ok ? parsed.value : value;
   });
 
+/** A transform for an optional field, since many programs write null for what they leave out. */
+export const nullAsAbsent = (value: unknown) => value ?? undefined;
+
 export const idParams = object({ id: id() });
 
 export const pageQuery = {

@@ -1,4 +1,4 @@
-import { cents, day, oneOf } from '../api/schemas';
+import { cents, day, id, oneOf } from '../api/schemas';
 import { array, object, type InferType } from '../api/yup';
 
 /** From the most cautious to the boldest. */
@@ -38,13 +38,18 @@ export const pensionStatementSchema = object({
 export type PensionStatement = InferType<typeof pensionStatementSchema>;
 
 export const pensionFundSchema = pensionStatementSchema.shape({
+  customerId: id(),
   contributionsCents: cents(),
 });
 export type PensionFund = InferType<typeof pensionFundSchema>;
 
 /** Adds the contributions up, and makes the history run in order to the latest valuation. */
-export const pensionFundOf = (statement: PensionStatement): PensionFund => ({
+export const pensionFundOf = (
+  customerId: string,
+  statement: PensionStatement,
+): PensionFund => ({
   ...statement,
+  customerId,
   contributionsCents: CONTRIBUTION_SOURCES.reduce(
     (sum, source) => sum + statement.contributions[source],
     0,

@@ -12,6 +12,7 @@ import {
 
 export const positionSchema = object({
   id: id(),
+  customerId: id(),
   isin: isin(),
   instrumentType: oneOf(INSTRUMENT_TYPES),
   name: string().required(),

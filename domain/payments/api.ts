@@ -1,5 +1,13 @@
 import { endpoint } from '../api/endpoint';
-import { cents, day, id, idParams, oneOf, positiveCents } from '../api/schemas';
+import {
+  cents,
+  day,
+  id,
+  idParams,
+  nullAsAbsent,
+  oneOf,
+  positiveCents,
+} from '../api/schemas';
 import { boolean, object, type InferType } from '../api/yup';
 import {
   challengeRequestSchema,
@@ -13,8 +21,8 @@ const operationRequestSchema = object({
   kind: oneOf(OPERATION_KINDS),
   amountCents: positiveCents(),
   payload: kindData(),
-  executionDate: day().optional(),
-  payeeCheckId: id().optional(),
+  executionDate: day().optional().transform(nullAsAbsent),
+  payeeCheckId: id().optional().transform(nullAsAbsent),
   warningAcknowledged: boolean().strict(),
 });
 export type OperationRequest = InferType<typeof operationRequestSchema>;

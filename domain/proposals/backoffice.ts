@@ -46,5 +46,5 @@ export const followProposals = endpoint({
     customerId: id().optional(),
     status: oneOf(PROPOSAL_STATUSES).optional(),
   }),
-  response: listOf(proposalSchema.shape({ customerId: id() })),
+  response: listOf(proposalSchema),
 });

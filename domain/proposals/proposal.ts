@@ -1,4 +1,4 @@
-import { day, moment, oneOf } from '../api/schemas';
+import { day, id, moment, oneOf } from '../api/schemas';
 import { string, type InferType } from '../api/yup';
 import { signableSchema } from '../signatures/signature';
 
@@ -12,6 +12,7 @@ export const PROPOSAL_STATUSES = [
 export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
 
 export const proposalSchema = signableSchema.shape({
+  customerId: id(),
   title: string().required(),
   adviserName: string().required(),
   message: string().defined().nullable(),

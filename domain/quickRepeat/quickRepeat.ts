@@ -13,6 +13,7 @@ export const LABEL_MAX_LENGTH = 40;
 
 export const quickRepeatSchema = object({
   id: id(),
+  customerId: id(),
   accountId: id(),
   label: string().required(),
   kind: oneOf(OPERATION_KINDS),

@@ -9,7 +9,7 @@ export async function readPensionFund(db: Queries, customerId: string) {
     'select statement from pension_funds where customer_id = $1',
     [customerId],
   );
-  return member ? pensionFundOf(member.statement) : null;
+  return member ? pensionFundOf(customerId, member.statement) : null;
 }
 
 export async function savePensionStatement(

@@ -27,7 +27,7 @@ export async function listPositions(
   customerId: string,
 ): Promise<Position[]> {
   const held = await db.all<Omit<Position, keyof Valued>>(
-    `select id, isin, instrument_type, name, trim_scale(quantity) as quantity,
+    `select id, customer_id, isin, instrument_type, name, trim_scale(quantity) as quantity,
        trim_scale(quantity - held_quantity) as sellable_quantity, avg_price, last_price, price_date
      from positions join priced_instruments using (isin) where customer_id = $1 and quantity > 0`,
     [customerId],

@@ -14,7 +14,7 @@ import { findOperation } from '../payments/operations';
 import { sha256 } from '../sha256';
 
 export const QUICK_REPEAT_COLUMNS =
-  'id, account_id, label, kind, payload, payee, amount_cents, use_count, last_used_at';
+  'id, customer_id, account_id, label, kind, payload, payee, amount_cents, use_count, last_used_at';
 
 const SAVE = `
   insert into quick_repeats (customer_id, account_id, kind, payee, destination, amount_cents,
