@@ -77,7 +77,8 @@ create table orders (
   constraint fills_within_limits check (price <= limit_price and total_cents <= max_cents)
 );
 create index on orders (customer_id, submitted_at, id) where submitted_at is not null;
-create index on orders (next_attempt_at) where status = 'submitted';
+-- The second condition keeps a look-up by id and status from walking this whole index.
+create index on orders (next_attempt_at) where status = 'submitted' and next_attempt_at is not null;
 
 create table pension_funds (
   customer_id uuid primary key references customers,
