@@ -21,7 +21,7 @@ export interface KindRules<Payload = object, Details = object> {
     payment: Described<Payload, Details>,
     language: Language,
   ): { payee: string; description: string };
-  facts(payment: Described<Payload, Details>, language: Language): Fact[];
+  facts(payment: Operation<Payload, Details>, language: Language): Fact[];
   /** How the SMS and the biometric challenge name the payee, where a name is not enough. */
   challengePayee?(
     payment: Described<Payload, Details>,

@@ -64,6 +64,7 @@ export const vehicleTax: KindRules<Vehicle, VehicleTaxDue> = {
   facts({ payload, details }, language) {
     const unlessZero = (amount: number) =>
       amount ? formatMoney(amount, language) : null;
+    const isLate = totalDueCents(details) > details.taxCents;
     return presentFacts(language, [
       ['Veicolo', 'Vehicle', VEHICLE_NAMES[payload.vehicleType][language]],
       ['Targa', 'Plate', printedPlate(payload.plate)],
@@ -72,7 +73,7 @@ export const vehicleTax: KindRules<Vehicle, VehicleTaxDue> = {
         'Period',
         `${numericDay(details.periodStart)} – ${numericDay(details.periodEnd)}`,
       ],
-      ['Tassa', 'Tax', unlessZero(details.taxCents)],
+      ['Tassa', 'Tax', isLate ? unlessZero(details.taxCents) : null],
       ['Sanzione', 'Penalty', unlessZero(details.penaltyCents)],
       ['Interessi', 'Interest', unlessZero(details.interestCents)],
     ]);

@@ -42,7 +42,8 @@ const transfer: TransferRules = {
   ...standard,
   schedulable: true,
   facts(payment, language) {
-    const { details, executionDate } = payment;
+    const { details, executionDate, reason, returnedAt } = payment;
+    if (reason || returnedAt) return standard.facts(payment, language);
     const arrival = details.internal
       ? executionDate
       : arrivalDay(executionDate);

@@ -21,7 +21,7 @@ const it = {
     'Questa ricevuta attesta che il pagamento è stato eseguito e addebitato sul conto indicato. Conservala come prova di pagamento.',
   noProof: 'Questo documento non è una prova di pagamento.',
   issued: (moment: string) =>
-    `Documento emesso il ${moment}. Gli orari sono quelli italiani.`,
+    `Data di emissione: ${moment}. Gli orari sono quelli italiani.`,
 };
 
 const en: typeof it = {

@@ -47,8 +47,10 @@ function layOutRow(pdf: Pdf, cells: Cell[], inset: number) {
 
 export function drawFacts(pdf: Pdf, facts: PdfFact[]) {
   for (const { label, value, strong } of facts) {
+    // A label with a second line, such as an F24 row's, stands beside a bare amount.
+    const share = label.includes('\n') ? 15 : 2;
     const cells: Cell[] = [
-      { text: label, share: 2, style: strong ? 'strong' : 'label' },
+      { text: label, share, style: strong ? 'strong' : 'label' },
       {
         text: value,
         share: 3,
