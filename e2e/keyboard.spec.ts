@@ -31,12 +31,12 @@ test('signing in and a top-up need only a keyboard and accessible names', async 
   const { press, type, arriveAt } = keyboardOf(page);
   const anna = await bank.newCustomer({ language: 'en' });
   const lastCode = async () => (await anna.lastSms()).code;
-let used = await lastCode();
-async function typeCode() {
-await expect.poll(lastCode).not.toBe(used);
-used = await lastCode();
-await type('One-time code', used);
-}
+  let used = await lastCode();
+  async function typeCode() {
+    await expect.poll(lastCode).not.toBe(used);
+    used = await lastCode();
+    await type('One-time code', used);
+  }
 
   await phone.open();
   await type(t('auth.signIn.customerCode'), anna.customerCode);

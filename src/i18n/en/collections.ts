@@ -49,11 +49,13 @@ export const words: typeof italian.words = {
       group: 'Active mandates',
       status: 'Active',
       date: 'Signed on',
+      since: 'Signed on {{day}}',
     },
     revoked: {
       group: 'Revoked mandates',
       status: 'Revoked',
       date: 'Revoked on',
+      since: 'Revoked on {{day}}',
     },
     account: 'Account',
     reference: 'Mandate reference',

@@ -17,7 +17,7 @@ export const words: typeof italian.words = {
     cbill: 'CBILL, MAV, RAV',
     postalSlip: 'Postal slip',
     arrowSlip: 'Arrow slip',
-    riba: 'RiBa and direct debits',
+    riba: 'RiBa and debits',
     listDetail: 'Scheduled, pending and past',
     limitsDetail: 'How much you can send',
     quickRepeatDetail: 'The payments you have saved',

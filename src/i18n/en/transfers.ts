@@ -72,10 +72,10 @@ export const words: typeof italian.words = {
     save: 'Save limits',
     saved: 'Limits updated',
     raising: 'New instant transfer limits',
-    inForce: 'They apply as soon as you confirm',
+    inForce: 'In force once confirmed',
     raise: 'Confirm the new limits',
     fraudWarning:
-      'Limpida will never ask you to raise your limits. If someone is asking you to by phone or message, stop.',
+      'Limpida will never ask you to raise your limits. If a caller or a message asks you to, stop.',
   },
 };
 

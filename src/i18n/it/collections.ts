@@ -47,11 +47,13 @@ export const words = {
       group: 'Mandati attivi',
       status: 'Attivo',
       date: 'Data di firma',
+      since: 'Firmato {{day, il}}',
     },
     revoked: {
       group: 'Mandati revocati',
       status: 'Revocato',
       date: 'Data di revoca',
+      since: 'Revocato {{day, il}}',
     },
     account: 'Sul conto',
     reference: 'Codice mandato',

@@ -4,8 +4,10 @@ import type { Operation } from '../../../../domain/payments/operation';
 import { useFormat } from '../../../helper/useFormat';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useAppNavigation } from '../../../navigation/routes';
+import { space } from '../../../theme';
 import Amount from '../../components/Amount';
 import ListRow from '../../components/ListRow';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { KIND_LOOKS } from './kindLooks';
 import { stageNow } from './stageNow';
@@ -32,15 +34,17 @@ const OperationRow = ({ operation }: { operation: Operation }) => {
       iconTone={TONES[stage].icon}
       title={operation.payee}
       titleLines={2}
-      subtitle={KIND_RULES[kind].title[language]}
-      trailing={
+      onPress={() => navigation.navigate('Outcome', { operationId: id })}
+    >
+      <Row wrap gap={space.sm} lineGap={0} justify="space-between">
+        <Text variant="caption" tone="muted">
+          {KIND_RULES[kind].title[language]}
+        </Text>
         <Amount
           cents={operation.amountCents}
           tone={stands(operation) ? 'text' : 'muted'}
         />
-      }
-      onPress={() => navigation.navigate('Outcome', { operationId: id })}
-    >
+      </Row>
       <Text variant="caption" tone={TONES[stage].text}>
         {STAGE_NAMES[stage][language]} ·{' '}
         {format.relativeDay(executionDate, 'medium')}

@@ -38,7 +38,9 @@ const MandateList = ({ mandates }: { mandates: Mandate[] }) => {
                 icon={CATEGORY_ICONS[category]}
                 iconTone={revokedAt ? 'neutral' : 'accent'}
                 title={creditor}
-                subtitle={`${t(`collections.mandates.${status}.date`)}: ${format.day(revokedAt ?? signedOn, 'medium')}`}
+                subtitle={t(`collections.mandates.${status}.since`, {
+                  day: format.day(revokedAt ?? signedOn, 'medium'),
+                })}
                 chevron
                 onPress={() =>
                   navigation.navigate('Mandate', { mandateId: id })

@@ -74,16 +74,15 @@ const F24SectionCard = ({ section, sheet, onOpenRow }: Props) => {
               key={index}
               title={titleOf(row)}
               subtitle={describeF24Row(row, language)}
-              trailing={
-                <Amount
-                  cents={balanceCents([row])}
-                  tone={row.creditCents ? 'error' : 'text'}
-                  alwaysShown
-                />
-              }
               chevron
               onPress={() => onOpenRow(index)}
-            />
+            >
+              <Amount
+                cents={balanceCents([row])}
+                tone={row.creditCents ? 'error' : 'text'}
+                alwaysShown
+              />
+            </ListRow>
           ),
       )}
     </RowGroup>
