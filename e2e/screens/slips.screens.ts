@@ -68,7 +68,7 @@ tour('slip forms', async tools => {
   await phone.tap(t('payments.hub.arrowSlip'));
   await phone.fill({
     [t('slips.creditor')]: 'Coro Alpino',
-    [t('slips.iban')]: 'IT60X0542811101000000123456',
+    IBAN: 'IT60X0542811101000000123456',
     ...amountAndReason,
     [t('slips.paymentCode')]: '000000000202700041826',
     [t('slips.amountCin')]: 'K',

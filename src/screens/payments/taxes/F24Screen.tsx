@@ -124,7 +124,6 @@ const F24Screen = ({ route }: ScreenProps<'F24'>) => {
         ))}
       </Section>
       <Card>
-        {' '}
         <DateField
           label={t('taxes.f24.date')}
           hint={t('taxes.f24.dateHint')}
