@@ -67,7 +67,6 @@ export const words: typeof italian.words = {
       'An instant transfer can’t be cancelled, so a lower limit protects you. Lowering one takes effect at once; raising one needs your authorisation.',
     perPayment: 'Per transfer',
     perDay: 'Per day',
-    none: 'None',
     upTo: 'Up to {{amount}}',
     save: 'Save limits',
     saved: 'Limits updated',

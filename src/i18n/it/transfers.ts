@@ -67,7 +67,6 @@ export const words = {
       'Un bonifico istantaneo non si può annullare: un limite più basso ti protegge. Ridurlo ha effetto subito, alzarlo richiede la tua autorizzazione.',
     perPayment: 'Per bonifico',
     perDay: 'Al giorno',
-    none: 'Nessuno',
     upTo: 'Fino a {{amount}}',
     save: 'Salva i limiti',
     saved: 'Limiti aggiornati',

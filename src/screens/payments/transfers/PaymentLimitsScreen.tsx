@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { formatFigure } from '../../../../domain/money/formatMoney';
 import {
   DAILY_CAP_CENTS,
   TRANSFER_CAP_CENTS,
 } from '../../../../domain/payments/limits';
 import { useErrorText } from '../../../helper/useErrorText';
 import { useFormat } from '../../../helper/useFormat';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { useGetInstantLimitsQuery } from '../../../store/api/transfers';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -26,6 +28,7 @@ const FIELDS = [
 
 const PaymentLimitsScreen = () => {
   const { t } = useTranslation();
+  const language = useLanguage();
   const format = useFormat();
   const errorText = useErrorText();
   const query = useGetInstantLimitsQuery();
@@ -73,7 +76,7 @@ const PaymentLimitsScreen = () => {
                     name={name}
                     large={false}
                     label={t(`transfers.limits.${name}`)}
-                    placeholder={t('transfers.limits.none')}
+                    placeholder={formatFigure(capCents, language)}
                     hint={t('transfers.limits.upTo', {
                       amount: format.money(capCents, { compact: true }),
                     })}
