@@ -32,7 +32,7 @@ export const words: typeof italian.words = {
     },
     PaymentLimits: {
       title: 'Payment limits',
-      detail: 'The bank’s caps and your own',
+      detail: 'How much you can send',
     },
     Contacts: { title: 'Contact the bank', detail: 'Emergencies included' },
     Branches: { title: 'Branches and advisers', detail: 'Cities and hours' },

@@ -33,7 +33,7 @@ export const words = {
     },
     PaymentLimits: {
       title: 'Limiti di pagamento',
-      detail: 'Massimali e limiti personali',
+      detail: 'Quanto puoi inviare',
     },
     Contacts: { title: 'Contatta la banca', detail: 'Anche per le emergenze' },
     Branches: { title: 'Filiali e consulenti', detail: 'Città e orari' },

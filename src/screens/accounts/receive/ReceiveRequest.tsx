@@ -8,7 +8,6 @@ import {
 import { parseAmount } from '../../../../domain/money/parseAmount';
 import { inGroupsOfFour, tidyText } from '../../../../domain/text';
 import { useCopy } from '../../../helper/useCopy';
-import { useErrorText } from '../../../helper/useErrorText';
 import { useFormat } from '../../../helper/useFormat';
 import { useCustomer } from '../../../hooks/useCustomer';
 import { useDevice } from '../../../native/DeviceContext';
@@ -25,7 +24,6 @@ import TransferCode from './TransferCode';
 const ReceiveRequest = ({ iban }: { iban: string }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const device = useDevice();
   const copy = useCopy();
   const name = useCustomer().fullName;
@@ -47,7 +45,7 @@ const ReceiveRequest = ({ iban }: { iban: string }) => {
     ].flatMap(([label, value]) => (value ? `${label}: ${value}` : []));
     device
       .shareText(lines.join('\n'))
-      .catch(error => showToast(errorText(error), 'error'));
+      .catch(() => showToast(t('common.notShared'), 'error'));
   };
 
   return (
