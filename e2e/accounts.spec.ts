@@ -85,7 +85,9 @@ test('Home refreshes on a pull, explains its balances and hides them', async ({
   await phone.tap('Hide amounts');
   await phone.tap('Available balance');
   await phone.tap('Cascina Verde');
-  await expect(phone.text('already off your available balance')).toBeVisible();
+  await expect(
+    phone.text('already set aside from your available balance'),
+  ).toBeVisible();
   await expect(page.locator('body')).not.toContainText(/€\d/);
   await expect(page.getByLabel(/\d euro/)).toHaveCount(0);
 });

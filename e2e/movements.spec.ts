@@ -97,3 +97,42 @@ test('a month’s category opens its movements', async ({ bank, phone }) => {
   await phone.tap('Osteria');
   await expect(phone.text('Value date')).toBeVisible();
 });
+
+test('a list that is answered beneath another screen does not page through the whole history', async ({
+  bank,
+  phone,
+  page,
+  t,
+}) => {
+  const today = romeDay(new Date());
+  await phone.signIn(
+    await customerWithHistory(
+      bank,
+      Array.from({ length: 140 }, (_, gift) => [
+        addDays(today, -gift),
+        1000,
+        `Regalo ${gift}`,
+      ]),
+    ),
+  );
+  let pages = 0;
+  const held = [];
+  await page.route(/accounts\/.+\/movements/, route =>
+    ++pages === 1 ? held.push(route) : route.continue(),
+  );
+  await phone.tap('Available balance');
+  await phone.field(t('accounts.list.search')).waitFor();
+  await phone.tap(t('accounts.months.title'));
+  await phone.waitUntilStill();
+  await held[0].continue();
+  await phone.settle();
+  expect(pages).toBe(1);
+
+  await phone.tap('Back');
+  await expect(phone.control('Regalo 0')).toBeVisible();
+  await page.mouse.move(150, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(phone.text('Regalo 139')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+});

@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { FormatProvider } from './helper/useFormat';
 import { usePreferences } from './hooks/usePreferences';
 import { createI18n } from './i18n';
 import type { Device } from './native/device';
@@ -36,9 +37,11 @@ const StoreContexts = ({ children }: PropsWithChildren) => {
     <I18nextProvider i18n={i18n}>
       <OnlineContext value={online}>
         <AmountsHiddenContext value={amountsHidden || !appActive}>
-          <ThemeProvider theme={theme} accent={accent}>
-            {children}
-          </ThemeProvider>
+          <FormatProvider>
+            <ThemeProvider theme={theme} accent={accent}>
+              {children}
+            </ThemeProvider>
+          </FormatProvider>
         </AmountsHiddenContext>
       </OnlineContext>
     </I18nextProvider>

@@ -96,8 +96,11 @@ export class Touchscreen {
           childList: true,
           attributes: true,
         });
-        do await new Promise(requestAnimationFrame);
-        while (
+        do {
+          await new Promise(requestAnimationFrame);
+          // React changes nothing until a transition is complete, but keeps the page busy.
+          await scheduler.postTask(() => {}, { priority: 'background' });
+        } while (
           performance.now() < Math.min(changedAt + stillMs, start + longestMs)
         );
         changes.disconnect();

@@ -1,5 +1,6 @@
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
 import type { Language } from '../../domain/language';
 
-export const useLanguage = (): Language =>
-  useTranslation().i18n.language === 'en' ? 'en' : 'it';
+export const LanguageContext = createContext<Language>('it');
+
+export const useLanguage = () => useContext(LanguageContext);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { FONTS, useTheme } from '../theme';
 import Mark from './Mark';
@@ -37,4 +38,4 @@ const Logo = ({ stacked = false, size = stacked ? 70 : 27 }: Props) => {
   );
 };
 
-export default Logo;
+export default memo(Logo);

@@ -17,7 +17,8 @@ export const MAX_KEPT_CHARACTERS = 1_000_000;
 type Answer = NonNullable<CachedAnswers[string]>;
 
 interface QueryMeta {
-  arg?: { queryCacheKey?: string };
+  /** `direction` marks a call for a further page, which leaves the kept one as it is. */
+  arg?: { queryCacheKey?: string; direction?: string };
   baseQueryMeta?: CallMeta;
 }
 
@@ -110,6 +111,7 @@ export const keptAnswers =
     const answer = inMemory();
     if (
       isFulfilled(action) &&
+      !meta?.arg?.direction &&
       answer?.status === 'fulfilled' &&
       (owner === reader || owner === EVERYONE)
     ) {

@@ -109,6 +109,7 @@ const AccountDetailScreen = ({
             <StaleNotice query={balances.query} />
           </>
         }
+        recycleRows
         data={movements ?? []}
         keyExtractor={movement => movement.id}
         renderItem={renderItem}

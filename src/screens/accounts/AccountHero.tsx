@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Account } from '../../../domain/accounts/account';
 import { inGroupsOfFour } from '../../../domain/text';
@@ -31,12 +31,12 @@ const AccountHero = ({ account }: { account: Account }) => {
         <Text variant="caption" tone="onBand">
           {t('accounts.accountingBalance')}
         </Text>
+        <Info size={14} color={colours.onBand} />
         <Amount
           variant="caption"
           tone="onBand"
           cents={account.accountingBalanceCents}
         />
-        <Info size={14} color={colours.onBand} />
       </Touchable>
       <Row gap={0} style={styles.well}>
         <Text
@@ -63,7 +63,7 @@ const AccountHero = ({ account }: { account: Account }) => {
   );
 };
 
-export default AccountHero;
+export default memo(AccountHero);
 
 const useStyles = makeStyles(({ colours }) => ({
   accounting: {

@@ -1,7 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Movement } from '../../../domain/accounts/movement';
-import { romeDay, type Day } from '../../../domain/calendar/days';
+import type { Day } from '../../../domain/calendar/days';
+import { today } from '../../helper/formats';
 import { useFormat } from '../../helper/useFormat';
 import { space } from '../../theme';
 import GroupedRow from '../components/GroupedRow';
@@ -10,7 +11,7 @@ import MovementRow from './MovementRow';
 
 const DayHeading = ({ day }: { day: Day }) => {
   const format = useFormat();
-  const thisYear = day.slice(0, 4) === romeDay(new Date()).slice(0, 4);
+  const thisYear = day.slice(0, 4) === today().slice(0, 4);
   return (
     <Text
       role="heading"

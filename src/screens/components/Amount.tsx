@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
 import type { MoneyStyle } from '../../../domain/money/formatMoney';
 import { useFormat } from '../../helper/useFormat';
@@ -37,4 +38,4 @@ const Amount = ({
   );
 };
 
-export default Amount;
+export default memo(Amount);

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { moneyParts } from '../../../domain/money/formatMoney';
 import { useFormat } from '../../helper/useFormat';
@@ -63,4 +63,4 @@ const Balance = ({ cents, signed, alwaysShown, tone, align }: Props) => {
   );
 };
 
-export default Balance;
+export default memo(Balance);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Divider as PaperDivider } from 'react-native-paper';
 
 const Divider = ({ inset = 0 }: { inset?: number }) => (
@@ -7,4 +8,4 @@ const Divider = ({ inset = 0 }: { inset?: number }) => (
   />
 );
 
-export default Divider;
+export default memo(Divider);

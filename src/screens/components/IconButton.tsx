@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, TOUCH_TARGET, useTheme, type Colours } from '../../theme';
 import Touchable, { type TouchableProps } from './Touchable';
@@ -24,7 +25,7 @@ const IconButton = ({
   );
 };
 
-export default IconButton;
+export default memo(IconButton);
 
 const styles = StyleSheet.create({
   button: {

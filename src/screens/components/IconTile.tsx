@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { STATUS_COLOURS, useTheme } from '../../theme';
 
 const TONES = {
@@ -29,18 +30,23 @@ const IconTile = ({
   return (
     <View
       aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 4,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colour ?? colours[ground],
-      }}
+      style={[
+        styles.tile,
+        {
+          width: size,
+          height: size,
+          borderRadius: size / 4,
+          backgroundColor: colour ?? colours[ground],
+        },
+      ]}
     >
       <Icon size={size / 2} color={colours[ink]} />
     </View>
   );
 };
 
-export default IconTile;
+export default memo(IconTile);
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -77,15 +77,18 @@ const ListRow = ({
     </>
   );
 
+  const row = press.onPress ? (
+    <Touchable aria-label={label} style={look} {...press}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={look}>{content}</View>
+  );
+  if (!action) return row;
+
   return (
-    <Row gap={0} style={!!action && styles.withAction}>
-      {press.onPress ? (
-        <Touchable aria-label={label} style={look} {...press}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={look}>{content}</View>
-      )}
+    <Row gap={0} style={styles.withAction}>
+      {row}
       {action}
     </Row>
   );
@@ -95,7 +98,6 @@ export default ListRow;
 
 const useStyles = makeStyles(({ largeText }) => ({
   row: {
-    flex: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -103,7 +105,7 @@ const useStyles = makeStyles(({ largeText }) => ({
     paddingHorizontal: ROW_INSET,
     paddingVertical: space.md,
   },
-  beforeAction: { paddingRight: space.xs },
+  beforeAction: { flex: 1, paddingRight: space.xs },
   withAction: { paddingRight: space.xs },
   middle: { flex: 1 },
   // What trails moves below when it would leave the words less than this.

@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import Frame, { useBottomSpace } from './frame/Frame';
@@ -21,6 +21,8 @@ interface Props<Item> extends FrameProps {
   afterRows?: ReactNode;
   onEndReached?(): void;
   loadingMore?: boolean;
+  /** Hands a row's views on to the next item. Only for rows that keep no state. */
+  recycleRows?: boolean;
 }
 
 const ListScreen = <Item,>({
@@ -32,23 +34,28 @@ const ListScreen = <Item,>({
   afterRows,
   onEndReached,
   loadingMore,
+  recycleRows = false,
   ...frame
 }: Props<Item>) => {
   const bottomSpace = useBottomSpace();
   const paddingBottom = frame.footer ? space.sm : bottomSpace;
 
+  // A browser gives a covered screen no size, so no number of new rows would ever fill it.
+  const [rowsWhenCovered, setRowsWhenCovered] = useState<readonly Item[]>();
+  const rows = rowsWhenCovered ?? data;
+
   const list = (onScroll?: OnScroll) => (
     <LegendList
-      data={data}
+      data={rows}
       extraData={renderItem}
       keyExtractor={keyExtractor}
       renderItem={({ item, index }) => (
         <View style={styles.margins}>{renderItem(item, index)}</View>
       )}
       estimatedItemSize={TYPICAL_ROW_HEIGHT}
-      recycleItems={false}
+      recycleItems={recycleRows}
       maintainVisibleContentPosition={false}
-      onEndReached={() => onEndReached?.()}
+      onEndReached={() => rowsWhenCovered || onEndReached?.()}
       onEndReachedThreshold={2}
       onScroll={onScroll}
       keyboardShouldPersistTaps="handled"
@@ -59,7 +66,7 @@ const ListScreen = <Item,>({
           {!!header && (
             <View style={[styles.margins, styles.header]}>{header}</View>
           )}
-          {data.length === 0 && <View style={styles.margins}>{empty}</View>}
+          {rows.length === 0 && <View style={styles.margins}>{empty}</View>}
         </View>
       }
       ListFooterComponent={
@@ -73,11 +80,18 @@ const ListScreen = <Item,>({
 
   return (
     <Frame {...frame}>
-      {frame.onRefresh ? (
-        <PullToRefresh onRefresh={frame.onRefresh}>{list}</PullToRefresh>
-      ) : (
-        list()
-      )}
+      <View
+        style={styles.list}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setRowsWhenCovered(layout.height > 0 ? undefined : rows)
+        }
+      >
+        {frame.onRefresh ? (
+          <PullToRefresh onRefresh={frame.onRefresh}>{list}</PullToRefresh>
+        ) : (
+          list()
+        )}
+      </View>
     </Frame>
   );
 };

@@ -1,4 +1,4 @@
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { space } from '../../theme';
 
 interface Props extends ViewProps {
@@ -14,21 +14,18 @@ const Row = ({
   gap = space.md,
   lineGap = gap,
   wrap,
-  align = 'center',
+  align,
   justify,
   style,
   ...rest
 }: Props) => (
   <View
     style={[
-      {
-        flexDirection: 'row',
-        flexWrap: wrap ? 'wrap' : 'nowrap',
-        alignItems: align,
-        justifyContent: justify,
-        columnGap: gap,
-        rowGap: lineGap,
-      },
+      styles.row,
+      wrap && styles.wrap,
+      align && { alignItems: align },
+      justify && { justifyContent: justify },
+      { columnGap: gap, rowGap: lineGap },
       style,
     ]}
     {...rest}
@@ -36,3 +33,8 @@ const Row = ({
 );
 
 export default Row;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import Frame, { useBottomSpace } from './frame/Frame';
@@ -9,11 +9,10 @@ import PullToRefresh, { type OnScroll } from './frame/PullToRefresh';
 interface Props extends FrameProps {
   /** False lets the children fill the screen, as a camera or a document does. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
-const Screen = ({ scroll = true, scrollRef, children, ...frame }: Props) => {
+const Screen = ({ scroll = true, children, ...frame }: Props) => {
   const bottomSpace = useBottomSpace();
   const paddingBottom = frame.footer ? space.sm : bottomSpace;
   const page = (
@@ -27,7 +26,6 @@ const Screen = ({ scroll = true, scrollRef, children, ...frame }: Props) => {
 
   const scrollingPage = (onScroll?: OnScroll) => (
     <ScrollView
-      ref={scrollRef}
       tabIndex={0}
       onScroll={onScroll}
       scrollEventThrottle={32}

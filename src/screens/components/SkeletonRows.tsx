@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
@@ -26,7 +27,7 @@ const SkeletonRows = ({ count = 4 }: { count?: number }) => {
   );
 };
 
-export default SkeletonRows;
+export default memo(SkeletonRows);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: ROW_INSET, paddingVertical: space.md },

@@ -1,16 +1,19 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { MAX_TEXT_SCALE, useTheme, type TextVariant } from '../../theme';
+import { makeStyles, MAX_TEXT_SCALE, type TextVariant } from '../../theme';
 
-export type TextTone =
-  | 'text'
-  | 'muted'
-  | 'accent'
-  | 'onTint'
-  | 'positive'
-  | 'warning'
-  | 'error'
-  | 'onBand'
-  | 'onAccent';
+const TONES = [
+  'text',
+  'muted',
+  'accent',
+  'onTint',
+  'positive',
+  'warning',
+  'error',
+  'onBand',
+  'onAccent',
+] as const;
+export type TextTone = (typeof TONES)[number];
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -25,14 +28,21 @@ const Text = ({
   style,
   ...rest
 }: Props) => {
-  const { type, colours } = useTheme();
+  const type = useType();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE[variant]}
-      style={[type[variant], { color: colours[tone], textAlign: align }, style]}
+      style={[type[variant], inks[tone], align && { textAlign: align }, style]}
       {...rest}
     />
   );
 };
 
-export default Text;
+export default memo(Text);
+
+const useType = makeStyles(({ type }) => ({ ...type }));
+
+const useInks = makeStyles(({ colours }) =>
+  Object.fromEntries(TONES.map(tone => [tone, { color: colours[tone] }])),
+);

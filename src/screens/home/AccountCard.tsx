@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shortIban, type Account } from '../../../domain/accounts/account';
@@ -84,7 +84,7 @@ const AccountCard = ({
   );
 };
 
-export default AccountCard;
+export default memo(AccountCard);
 
 const styles = StyleSheet.create({
   available: {

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Account } from '../../../domain/accounts/account';
 import { makeStyles, radius, space } from '../../theme';
@@ -63,7 +63,7 @@ const AccountPager = ({ accounts, current, onPage }: Props) => {
   );
 };
 
-export default AccountPager;
+export default memo(AccountPager);
 
 const useStyles = makeStyles(({ colours }) => ({
   // It reaches past the margins, so that neither the next card nor the shadows are cut.

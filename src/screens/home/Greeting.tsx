@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCustomer } from '../../hooks/useCustomer';
 import Text from '../components/Text';
@@ -17,4 +18,4 @@ const Greeting = () => {
   );
 };
 
-export default Greeting;
+export default memo(Greeting);

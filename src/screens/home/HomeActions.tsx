@@ -1,5 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCustomer } from '../../hooks/useCustomer';
 import { usePreferences } from '../../hooks/usePreferences';
@@ -33,4 +34,4 @@ const HomeActions = () => {
   );
 };
 
-export default HomeActions;
+export default memo(HomeActions);

@@ -1,8 +1,7 @@
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import LockedArt from '../../images/LockedArt';
 import Logo from '../../images/Logo';
+import MovementsArt from '../../images/MovementsArt';
 import { useAppNavigation } from '../../navigation/routes';
 import { api, moneyMoved } from '../../store/api/api';
 import { useAppDispatch } from '../../store/hooks';
@@ -10,20 +9,13 @@ import NoAccounts from '../accounts/NoAccounts';
 import StaleNotice from '../accounts/StaleNotice';
 import { useAccounts } from '../accounts/useAccounts';
 import EmptyState from '../components/EmptyState';
-import ListRow from '../components/ListRow';
 import QueryState from '../components/QueryState';
-import RowGroup from '../components/RowGroup';
 import Screen from '../components/Screen';
-import ServiceNotices from '../content/ServiceNotices';
-import UnseenPaymentNotice from '../payments/checkout/UnseenPaymentNotice';
-import ComingUpCard from '../payments/collections/ComingUpCard';
-import QuickRepeatStrip from '../payments/quickRepeat/QuickRepeatStrip';
 import { AccountCardSkeleton } from './AccountCard';
 import AccountPager from './AccountPager';
 import Greeting from './Greeting';
 import HomeActions from './HomeActions';
-import LatestMovements from './LatestMovements';
-import Shortcuts from './Shortcuts';
+import HomeSections from './HomeSections';
 
 /** Each part asks for its own data as it mounts, so that all the calls go out together. */
 const HomeScreen = () => {
@@ -32,7 +24,10 @@ const HomeScreen = () => {
   const dispatch = useAppDispatch();
   const { query, accounts, offlineText } = useAccounts();
   const [page, setPage] = useState(0);
-  const shown = accounts.filter(account => !account.hidden);
+  const shown = useMemo(
+    () => accounts.filter(account => !account.hidden),
+    [accounts],
+  );
   const current = shown[page] ?? shown.at(-1);
 
   const refresh = () => {
@@ -42,7 +37,7 @@ const HomeScreen = () => {
 
   const allHidden = (
     <EmptyState
-      illustration={LockedArt}
+      illustration={MovementsArt}
       title={t('home.allHidden')}
       message={t('home.allHiddenHint')}
       action={{
@@ -54,6 +49,7 @@ const HomeScreen = () => {
 
   return (
     <Screen
+      atOnce
       variant="tab"
       title={t('common.tabs.Home')}
       titleContent={<Logo />}
@@ -74,26 +70,7 @@ const HomeScreen = () => {
         )}
       </QueryState>
       <StaleNotice query={query} />
-      <UnseenPaymentNotice />
-      <Shortcuts accounts={shown} current={current} />
-      <ServiceNotices />
-      <ComingUpCard onlyWhenNear />
-      <QuickRepeatStrip />
-      <LatestMovements current={current} />
-      {current && (
-        <RowGroup>
-          <ListRow
-            chevron
-            icon={ChartColumn}
-            iconTone="soft"
-            title={t('accounts.months.title')}
-            subtitle={t('accounts.months.teaser')}
-            onPress={() =>
-              navigation.navigate('Months', { accountId: current.id })
-            }
-          />
-        </RowGroup>
-      )}
+      <HomeSections accounts={shown} current={current} />
     </Screen>
   );
 };

@@ -59,6 +59,9 @@ export const call = <E extends Endpoint, Result = Answer<E>>(
   transformResponse: (answer: unknown) => answer as NoInfer<Result>,
 });
 
+// Each page that arrives costs a few frames, so those met while scrolling are long.
+const LATER_PAGE_SIZE = 100;
+
 /** The same for an infinite query over a list with a cursor. Only its first page is kept. */
 export function pages<E extends Endpoint>(
   endpoint: E,
@@ -73,10 +76,11 @@ export function pages<E extends Endpoint>(
     },
     query(page: { queryArg: Input<E>; pageParam: string }): Call {
       const { input, keep } = query(page.queryArg);
-      const cursor = page.pageParam || undefined;
+      const cursor = page.pageParam;
+      const place = cursor ? { cursor, limit: LATER_PAGE_SIZE } : {};
       return {
         endpoint,
-        input: { ...input, query: { ...input.query, cursor } },
+        input: { ...input, query: { ...place, ...input.query } },
         keep,
       };
     },

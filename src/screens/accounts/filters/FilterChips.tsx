@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MovementFilter } from '../../../../domain/accounts/movementFilter';
@@ -76,7 +76,7 @@ const FilterChips = ({ filter, onChange, onClear }: Props) => {
   );
 };
 
-export default FilterChips;
+export default memo(FilterChips);
 
 const styles = StyleSheet.create({
   chips: { marginVertical: -space.xs },

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { MovementFilter } from '../../../../domain/accounts/movementFilter';
 import { tidyText } from '../../../../domain/text';
 import { useDebounced } from '../../../helper/useDebounced';
@@ -19,15 +19,18 @@ export function useFilter(initial: MovementFilter = {}) {
     filter: useMemo(() => ({ ...chosen, search }), [chosen, search]),
     typed,
     setTyped,
-    change(part: MovementFilter) {
-      const differs = Object.entries(part).some(
-        ([name, value]) => chosen[name as keyof MovementFilter] !== value,
-      );
-      if (differs) setChosen({ ...chosen, ...part });
-    },
-    clear() {
+    change: useCallback(
+      (part: MovementFilter) => {
+        const differs = Object.entries(part).some(
+          ([name, value]) => chosen[name as keyof MovementFilter] !== value,
+        );
+        if (differs) setChosen({ ...chosen, ...part });
+      },
+      [chosen],
+    ),
+    clear: useCallback(() => {
       setChosen({});
       setTyped('');
-    },
+    }, []),
   };
 }

@@ -1,6 +1,12 @@
 import { NavigationContext } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +37,8 @@ const Frame = ({
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomSpace();
   const hasBar = props.variant !== 'hero';
+  // The bar alone answers the tap, so the screen starts to slide in while the rest is built.
+  const built = useDeferredValue(true, !hasBar || !!props.atOnce);
   const [barHeight, setBarHeight] = useState(
     top + (hasBar ? TOP_BAR_HEIGHT : 0),
   );
@@ -57,8 +65,8 @@ const Frame = ({
           </View>
         )}
       </View>
-      <BarHeightContext value={barHeight}>{children}</BarHeightContext>
-      {!!props.footer && (
+      <BarHeightContext value={barHeight}>{built && children}</BarHeightContext>
+      {built && !!props.footer && (
         <View style={[styles.footer, { paddingBottom }]}>{props.footer}</View>
       )}
     </KeyboardAvoidingView>

@@ -1,5 +1,12 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useRef, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View, type NativeScrollEvent } from 'react-native';
 import {
@@ -7,6 +14,7 @@ import {
   useNativeGesture,
   usePanGesture,
   useSimultaneousGestures,
+  type PanGestureConfig,
 } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -40,45 +48,56 @@ const PullToRefresh = ({ onRefresh, children }: Props) => {
   const pulling = useRef(false);
   const [refreshing, setRefreshing] = useState(false);
   const distance = useSharedValue(0);
-  const slideTo = (target: number) => distance.set(withTiming(target));
+  const slideTo = useCallback(
+    (target: number) => distance.set(withTiming(target)),
+    [distance],
+  );
+  const latestOnRefresh = useRef(onRefresh);
+  useEffect(() => {
+    latestOnRefresh.current = onRefresh;
+  });
 
-  const refresh = async () => {
+  const refresh = useCallback(async () => {
     setRefreshing(true);
     slideTo(TRIGGER_DISTANCE);
-    await Promise.allSettled([onRefresh()]);
+    await Promise.allSettled([latestOnRefresh.current()]);
     setRefreshing(false);
     slideTo(0);
-  };
+  }, [slideTo]);
 
-  const grab = () => {
-    pulling.current = true;
-  };
+  // A new object would send the gesture and its worklets to the UI thread again at every render.
+  const pullSettings = useMemo((): PanGestureConfig => {
+    const grab = () => {
+      pulling.current = true;
+    };
 
-  const release = (farEnough: boolean) => {
-    setTimeout(() => (pulling.current = false));
-    if (farEnough) void refresh();
-    else slideTo(0);
-  };
+    const release = (farEnough: boolean) => {
+      setTimeout(() => (pulling.current = false));
+      if (farEnough) void refresh();
+      else slideTo(0);
+    };
 
-  const scroll = useNativeGesture({});
-  const pull = usePanGesture({
-    enabled: atTop && !refreshing,
-    activeOffsetY: 12,
-    failOffsetY: -8,
-    failOffsetX: [-12, 12],
-    onActivate: () => {
-      'worklet';
-      scheduleOnRN(grab);
-    },
-    onUpdate: ({ translationY }) => {
-      'worklet';
-      distance.set(Math.min(translationY * RESISTANCE, MAX_DISTANCE));
-    },
-    onDeactivate: () => {
-      'worklet';
-      scheduleOnRN(release, distance.get() >= TRIGGER_DISTANCE);
-    },
-  });
+    return {
+      enabled: atTop && !refreshing,
+      activeOffsetY: 12,
+      failOffsetY: -8,
+      failOffsetX: [-12, 12],
+      onActivate: () => {
+        'worklet';
+        scheduleOnRN(grab);
+      },
+      onUpdate: ({ translationY }) => {
+        'worklet';
+        distance.set(Math.min(translationY * RESISTANCE, MAX_DISTANCE));
+      },
+      onDeactivate: () => {
+        'worklet';
+        scheduleOnRN(release, distance.get() >= TRIGGER_DISTANCE);
+      },
+    };
+  }, [atTop, refreshing, distance, refresh, slideTo]);
+  const scroll = useNativeGesture();
+  const pull = usePanGesture(pullSettings);
   const gestures = useSimultaneousGestures(scroll, pull);
 
   const slide = useAnimatedStyle(() => ({

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 export interface FrameProps {
   title: string;
+  /** Draws the whole screen in its first frame. Otherwise the bar comes first. */
+  atOnce?: boolean;
   /** `stack` has a back button, `tab` a large title, and `hero` no bar at all. */
   variant?: 'stack' | 'tab' | 'hero';
   /** Drawn in place of the title, which screen readers still get. */
