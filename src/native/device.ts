@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
+import type { SwitchProps } from 'react-native-paper';
 import type { Day } from '../../domain/calendar/days';
 import type { Language } from '../../domain/language';
 
@@ -116,6 +118,11 @@ export interface Device {
   /** A modal picker, open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   LineChart: ComponentType<LineChartProps>;
+  Switch: ComponentType<SwitchProps>;
+  /** Takes the screen reader, or the keyboard, to an element. */
+  moveFocusTo(element: HostInstance): void;
+  /** Makes the Tab key pass over everything in `frame` but its text field. */
+  tabOnlyToField(frame: HostInstance): void;
   /** Both resolve when the customer cancels, too. */
   shareFile(file: SharedFile): Promise<void>;
   shareText(text: string): Promise<void>;

@@ -1,5 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { Linking, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
+import { Switch } from 'react-native-paper';
 import { biometrics } from './biometrics';
 import { APP_VERSION, SERVER_URL } from './buildSettings';
 import { camera } from './camera';
@@ -43,6 +44,11 @@ export const openPhone = async (): Promise<Device> => ({
   removeFiles,
   watchNetwork: networkWatcher(SERVER_URL),
   protectScreen,
+  Switch,
+  moveFocusTo: element =>
+    AccessibilityInfo.sendAccessibilityEvent(element, 'focus'),
+  // A phone's views cannot be changed from outside their component.
+  tabOnlyToField: () => {},
   openSettings: () => void Linking.openSettings().catch(reportError),
   reportError,
 });

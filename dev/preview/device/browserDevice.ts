@@ -6,6 +6,7 @@ import { biometrics } from './biometrics';
 import { camera, openSettings } from './camera';
 import DatePicker from './DatePicker';
 import { storesIn } from './stores';
+import Switch from './Switch';
 
 async function loadLineChart() {
   const [{ LoadSkiaWeb }, wasm] = await Promise.all([
@@ -34,6 +35,13 @@ async function download(name: string, href: string) {
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
 
+function tabOnlyToField(frame: object) {
+  const stops = (frame as Element).querySelectorAll<HTMLElement>(
+    'div[tabindex]',
+  );
+  for (const stop of stops) stop.tabIndex = -1;
+}
+
 export const browserDevice: Device = {
   serverUrl: location.origin,
   appVersion: version,
@@ -45,6 +53,9 @@ export const browserDevice: Device = {
   DatePicker,
   PdfViewer: loadedOnUse(() => import('./PdfViewer')),
   LineChart: loadedOnUse(loadLineChart),
+  Switch,
+  moveFocusTo: element => element.focus(),
+  tabOnlyToField,
   shareFile: ({ name, mediaType, base64 }) =>
     download(name, `data:${mediaType};base64,${base64}`),
   shareText: text =>

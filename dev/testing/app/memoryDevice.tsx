@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Switch, View } from 'react-native';
 import type { Device } from '../../../src/native/device';
 import { storesIn } from '../../preview/device/stores';
 
@@ -28,6 +28,9 @@ export const memoryDevice = (changes: Partial<Device> = {}): Device => ({
   PdfViewer: standIn('PdfViewer'),
   DatePicker: standIn('DatePicker'),
   LineChart: standIn('LineChart'),
+  Switch,
+  moveFocusTo: jest.fn(),
+  tabOnlyToField: jest.fn(),
   shareFile: jest.fn(async () => {}),
   shareText: jest.fn(async () => {}),
   copyText: jest.fn(),

@@ -1,7 +1,6 @@
-import { Platform, StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { useReportActivity } from '../../hooks/useReportActivity';
-import { radius, space, useTheme } from '../../theme';
+import { useDevice } from '../../native/DeviceContext';
+import { space, useTheme } from '../../theme';
 import ListRow, { type ListRowProps } from './ListRow';
 import { useBlocked } from './Touchable';
 
@@ -15,6 +14,7 @@ interface Props extends Pick<
 
 const SwitchRow = ({ value, onChange, ...row }: Props) => {
   const { colours } = useTheme();
+  const { Switch } = useDevice();
   const reportActivity = useReportActivity();
   const blocked = useBlocked(row);
   const track = colours[blocked ? 'divider' : value ? 'accent' : 'border'];
@@ -22,39 +22,23 @@ const SwitchRow = ({ value, onChange, ...row }: Props) => {
     <ListRow
       {...row}
       accessory={
-        <View
-          style={
-            Platform.OS === 'web' && [
-              inBrowser.track,
-              { backgroundColor: track },
-            ]
-          }
-        >
-          <Switch
-            aria-label={row.title}
-            value={value}
-            disabled={blocked}
-            hitSlop={space.sm}
-            color={colours.onAccent}
-            thumbColor={value ? colours.onAccent : colours.onTile}
-            trackColor={{ false: track, true: track }}
-            ios_backgroundColor={track}
-            onValueChange={next => {
-              reportActivity();
-              onChange(next);
-            }}
-            style={Platform.OS === 'web' && inBrowser.control}
-          />
-        </View>
+        <Switch
+          aria-label={row.title}
+          value={value}
+          disabled={blocked}
+          hitSlop={space.sm}
+          color={colours.onAccent}
+          thumbColor={value ? colours.onAccent : colours.onTile}
+          trackColor={{ false: track, true: track }}
+          ios_backgroundColor={track}
+          onValueChange={next => {
+            reportActivity();
+            onChange(next);
+          }}
+        />
       }
     />
   );
 };
 
 export default SwitchRow;
-
-// A browser has no switch of its own, so there it is given a phone's size and shape.
-const inBrowser = StyleSheet.create({
-  track: { padding: 3, borderRadius: radius.pill },
-  control: { height: 24 },
-});

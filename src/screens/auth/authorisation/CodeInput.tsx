@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { OtpInput } from 'react-native-otp-entry';
 import { CODE_LENGTH } from '../../../../domain/auth/rules';
-import { tabOnlyToField } from '../../../helper/accessibility';
 import { useReportActivity } from '../../../hooks/useReportActivity';
+import { useDevice } from '../../../native/DeviceContext';
 import { makeStyles, radius, space } from '../../../theme';
 import { codeIn } from './codeIn';
 import type { Authorisation } from './useAuthorisation';
@@ -20,6 +20,7 @@ const CodeInput = ({ authorisation, autoFocus }: Props) => {
   const { cells, code, failure, setCellsOutOfSight } = authorisation;
   const { t } = useTranslation();
   const styles = useStyles();
+  const device = useDevice();
   const reportActivity = useReportActivity();
   const footerTop = useWindowDimensions().height - FOOTER_HEIGHT;
   const frame = useRef<View>(null);
@@ -40,7 +41,9 @@ const CodeInput = ({ authorisation, autoFocus }: Props) => {
         onFocus={() => setCellsOutOfSight(false)}
         // The library draws a new focusable cell for each digit, and takes no props for it.
         onTextChange={() =>
-          requestAnimationFrame(() => tabOnlyToField(frame.current))
+          requestAnimationFrame(
+            () => frame.current && device.tabOnlyToField(frame.current),
+          )
         }
         hideStick
         textProps={{ maxFontSizeMultiplier: 1.6 }}
