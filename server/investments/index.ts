@@ -1,11 +1,12 @@
 import type { Area } from '../area';
 import { followOpenOrders, followOrder } from './followOrder';
+import { forgetEstimates } from './forgetEstimates';
 import { backofficeRoutes, orderRoutes, portfolioRoutes } from './routes';
 
 export const investments: Area = {
   routes: [...portfolioRoutes, ...orderRoutes, ...backofficeRoutes],
   jobs: [followOrder],
-  sweeps: [followOpenOrders],
+  sweeps: [followOpenOrders, forgetEstimates],
   invariants: {
     'Every open purchase, and no other order, holds its highest cost': `
       select id from orders left join holds using (id)

@@ -249,3 +249,17 @@ test('an instrument that is suspended after the estimate is not bought', async (
     'instrumentNotTraded',
   ]);
 });
+
+test('an estimate that nobody authorised is forgotten after a day', async () => {
+  const { isin } = await newInstrument(bank);
+  const anna = await newInvestor(bank);
+  const filled = await anna.trade('buy', isin, '3');
+  await anna.prepare('buy', isin, '3');
+  bank.clock.advance(25 * 3_600_000);
+  await bank.sweep();
+  expect(
+    await bank.db.all('select id from orders where customer_id = $1', [
+      anna.id,
+    ]),
+  ).toEqual([{ id: filled.id }]);
+});
