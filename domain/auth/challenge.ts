@@ -28,9 +28,10 @@ export const codeProofSchema = object({
 export const proofSchema = object({
   challengeId: id(),
   signature: string().max(1024),
-  code: digits(CODE_LENGTH, 'codeFormat').when(
-    'signature',
-    ([signature], code) => (signature ? code : code.required()),
+  code: digits(CODE_LENGTH, 'codeFormat').test(
+    'proves',
+    'required',
+    (code, { parent }) => Boolean(code || parent.signature),
   ),
 });
 export type Proof = InferType<typeof proofSchema>;
