@@ -22,7 +22,10 @@ export async function startPreview(settings: PreviewSettings) {
   app.use('/v1', forwardTo(`${settings.serverUrl}/v1`));
   app.use('/health', forwardTo(`${settings.serverUrl}/health`));
   app.use('/simulator', forwardTo(settings.simulatorUrl));
-  const { url, server } = await listen(app, { ...settings, setting: 'PREVIEW_PORT' });
+  const { url, server } = await listen(app, {
+    ...settings,
+    setting: 'PREVIEW_PORT',
+  });
 
   let stopVite: (() => Promise<void>) | undefined;
   if (settings.buildFolder) {
