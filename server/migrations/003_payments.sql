@@ -46,8 +46,10 @@ create table operations (
 
 create index on operations (customer_id, authorised_at) where authorised_at is not null;
 -- For the sweeps. Without "is not null", a look-up by id and status may read all of one instead.
-create index on operations (next_attempt_at) where status = 'pending' and next_attempt_at is not null;
-create index on operations (release_hold_at) where funds = 'held' and release_hold_at is not null;
+create index on operations (next_attempt_at, authorised_at)
+  where status = 'pending' and next_attempt_at is not null;
+create index on operations (release_hold_at, authorised_at)
+  where funds = 'held' and release_hold_at is not null;
 create index on operations (created_at) where status = 'awaitingAuth' and created_at is not null;
 -- What can be paid only once, such as a notice, is claimed by one payment at a time.
 create unique index one_payment_per_claim on operations (claim)

@@ -20,21 +20,24 @@ const BATCH_SIZE = 1000;
 /** Another process may have got there first, so each payment is checked again under its lock. */
 const forEachDue = (
   name: string,
-  isDue: string,
+  { among, dueAt }: { among: string; dueAt: string },
   act: (tx: Queries, operation: Due, now: Date) => Promise<unknown>,
 ): Sweep => ({
   name,
   everyMs: BEAT_MS,
   async run(services) {
     const { db, clock } = services;
+    const isDue = `${among} and ${dueAt} <= $1`;
+    // The hidden limit avoids a bitmap scan, which revisits every settled payment until a vacuum.
     const due = await db.all<{ id: string }>(
-      `select id from operations where ${isDue} order by authorised_at limit ${BATCH_SIZE}`,
+      `select id from operations where ${isDue}
+       order by ${dueAt}, authorised_at limit (select ${BATCH_SIZE})`,
       [clock.now()],
     );
     await eachApart(services, due, async (tx, { id }, now) => {
       const operation = await tx.first<Due>(
         `select ${OPERATION_COLUMNS}, attempts from operations
-           where id = $2 and ${isDue} for no key update`,
+         where id = $2 and ${isDue} for no key update`,
         [now, id],
       );
       if (operation) await act(tx, operation, now);
@@ -45,7 +48,7 @@ const forEachDue = (
 /** Starts scheduled payments on their day, and asks again about unanswered ones. */
 const sendDuePayments = forEachDue(
   'sendDuePayments',
-  "status = 'pending' and next_attempt_at <= $1",
+  { among: "status = 'pending'", dueAt: 'next_attempt_at' },
   async (tx, operation, now) => {
     const { id, attempts, funds } = operation;
     if (
@@ -68,7 +71,7 @@ const sendDuePayments = forEachDue(
 
 const releaseUnansweredHolds = forEachDue(
   'releaseUnansweredHolds',
-  "funds = 'held' and release_hold_at <= $1",
+  { among: "funds = 'held'", dueAt: 'release_hold_at' },
   async (tx, { id }) => {
     await tx.run("update operations set funds = 'released' where id = $1", [
       id,
