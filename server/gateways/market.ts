@@ -18,8 +18,8 @@ export type MarketReport = OrderEnding | { status: 'open' };
 const reportSchema = object({
   reference: string().required(),
   status: oneOf(['open', 'filled', 'cancelled', 'rejected']),
-  price: price().optional(),
-  reason: string(),
+  price: price().notRequired(),
+  reason: string().notRequired(),
 });
 
 export const ticketOf = (order: Order) => ({

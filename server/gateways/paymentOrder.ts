@@ -4,8 +4,8 @@ import type { PaymentHandler } from '../payments/paymentHandler';
 
 const answerSchema = object({
   status: oneOf(['executed', 'rejected', 'pending']),
-  reference: line(70).optional(),
-  reason: line(70).optional(),
+  reference: line(70).notRequired(),
+  reason: line(70).notRequired(),
 });
 
 /** How a kind of payment reaches the billers or the tax agency, which take the same order. */

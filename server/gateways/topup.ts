@@ -13,8 +13,9 @@ const answerSchema = object({
   status: oneOf(['credited', 'refused', 'processing']),
   reference: string()
     .max(64)
+    .nullable()
     .when('status', { is: 'credited', then: schema => schema.required() }),
-  reason: string().max(64),
+  reason: string().max(64).notRequired(),
 });
 
 /** Sending an order again asks about it: the gateway delivers each id once. */

@@ -19,7 +19,7 @@ export interface Verification {
 
 const answerSchema = object({
   partyNameMatch: oneOf(Object.values(VOP_CODES)),
-  matchedName: line(MAX_VERIFIED_NAME_LENGTH).optional(),
+  matchedName: line(MAX_VERIFIED_NAME_LENGTH).notRequired(),
 }).test(
   answer =>
     answer.partyNameMatch !== VOP_CODES.closeMatch ||
@@ -60,6 +60,6 @@ export async function askPayeeBank(
     VOP_RESULTS.find(name => VOP_CODES[name] === partyNameMatch) ??
     'unavailable';
   return result === 'closeMatch'
-    ? { result, suggestedName: matchedName }
+    ? { result, suggestedName: matchedName ?? undefined }
     : { result };
 }

@@ -45,7 +45,7 @@ export type Dispatched<Payload = object, Details = object> = OwnedOperation<
 export type Verdict =
   | {
       status: 'executed';
-      providerReference?: string;
+      providerReference?: string | null;
       /** A payee at this bank, credited in place of the settlement account. */
       credit?: Omit<CustomerLeg, 'amountCents'>;
     }
