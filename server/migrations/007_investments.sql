@@ -76,7 +76,7 @@ create table orders (
     check (num_nonnulls(limit_price, max_cents) = case side when 'buy' then 2 else 0 end),
   constraint fills_within_limits check (price <= limit_price and total_cents <= max_cents)
 );
-create index on orders (created_at) where status = 'awaitingAuth';
+create index on orders (created_at) where status = 'awaitingAuth' and created_at is not null;
 create index on orders (customer_id, submitted_at, id) where submitted_at is not null;
 -- The second condition keeps a look-up by id and status from walking this whole index.
 create index on orders (next_attempt_at) where status = 'submitted' and next_attempt_at is not null;
