@@ -12,7 +12,7 @@ import { proposalsScreens } from '../screens/proposals/screens';
 import { settingsScreens } from '../screens/settings/screens';
 import { shopScreens } from '../screens/shop/screens';
 
-/** Each entry is a function, so that a screen's code loads when it is first opened. */
+/** Each entry is a navigator's `getComponent`. */
 export const areaScreens = {
   ...accountsScreens,
   ...checkoutScreens,

@@ -61,8 +61,17 @@ const PersonaliseSheet = ({ account, onClose }: Props) => {
       onClose={isDirty ? () => setLeaving(true) : onClose}
       footer={
         <>
-          {leaving && (<Notice tone="warning" message={t('accounts.personalise.unsaved')} action={{ label: t('accounts.personalise.discard'), onPress: onClose }} />)}
-{error && <Notice tone="error" message={errorText(error)} />}
+          {leaving && (
+            <Notice
+              tone="warning"
+              message={t('accounts.personalise.unsaved')}
+              action={{
+                label: t('accounts.personalise.discard'),
+                onPress: onClose,
+              }}
+            />
+          )}
+          {error && <Notice tone="error" message={errorText(error)} />}
           <Button
             needsNetwork
             label={t('common.save')}
