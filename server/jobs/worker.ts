@@ -5,7 +5,7 @@ import {
   type RunnerOptions,
   type Task,
 } from 'graphile-worker';
-import { addAbortListener } from 'node:events';
+import { once } from 'node:events';
 import { createPool } from '../database/pool';
 import { logFailure } from '../failures';
 import type { Services } from '../services';
@@ -27,13 +27,17 @@ const asTask =
       throw new Error('see the server log');
     });
 
+/**
+ * After some database errors the queue's runner begins to shut itself down, and may never
+ * finish. So this returns as soon as it begins, and the caller starts another.
+ */
 async function workUntil(stopping: AbortSignal, options: RunnerOptions) {
   const runner = await run(options);
-  const listener = addAbortListener(
-    stopping,
-    () => void runner.stop().catch(() => undefined),
-  );
-  await runner.promise.finally(() => listener[Symbol.dispose]());
+  await Promise.allSettled([
+    once(runner.events, 'pool:gracefulShutdown', { signal: stopping }),
+  ]);
+  const stopped = Promise.allSettled([runner.stop(), runner.promise]);
+  if (stopping.aborted) await stopped;
 }
 
 export async function startWorker(jobs: Job[], services: Services) {
@@ -68,7 +72,6 @@ export async function startWorker(jobs: Job[], services: Services) {
     await runMigrations(options);
   });
 
-  // The queue's runner ends itself after some database errors, and expects to be started anew.
   const working = repeat(RESTART_PAUSE_MS, stopping =>
     workUntil(stopping, options).catch((error: Error) =>
       logFailure(log, 'worker failed', { error }),
