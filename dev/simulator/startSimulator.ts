@@ -1,4 +1,8 @@
-import express, { Router, type RequestHandler } from 'express';
+import express, {
+  Router,
+  type ErrorRequestHandler,
+  type RequestHandler,
+} from 'express';
 import type { Clock } from '../../server/clock';
 import { GATEWAY_NAMES } from '../../server/gateways/gateway';
 import { listen } from '../../server/http/listen';
@@ -27,6 +31,13 @@ const requireKeys: RequestHandler = (request, response, next) => {
   else if (!request.get('Idempotency-Key')) response.sendStatus(400);
   else next();
 };
+
+const tellCaller: ErrorRequestHandler = (
+  error: Error,
+  _request,
+  response,
+  _next,
+) => void response.status(500).json({ message: error.message });
 
 /** Plays everything outside the bank over HTTP, so that the real gateway clients run. */
 export async function startSimulator({
@@ -64,6 +75,7 @@ export async function startSimulator({
     (_request, response) => void response.json({ items: world.books }),
   );
   for (const play of PARTIES) play(world);
+  app.use(tellCaller);
 
   const http = await listen(app, {
     host: '127.0.0.1',
