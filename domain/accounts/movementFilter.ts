@@ -6,7 +6,6 @@ import { CATEGORIES } from './categories';
 export const MAX_SEARCH_LENGTH = 140;
 
 export const DIRECTIONS = ['in', 'out'] as const;
-export type Direction = (typeof DIRECTIONS)[number];
 
 const size = () =>
   number().integer().min(0).max(MAX_AMOUNT_CENTS, 'amountTooLarge');

@@ -29,7 +29,6 @@ const sectorLendingSchema = object({
     .min(0)
     .max(MAX_SECTOR_LOANS),
 }).required();
-export type SectorLending = InferType<typeof sectorLendingSchema>;
 
 export const loanBookSchema = object({
   asOf: day(),

@@ -13,7 +13,6 @@ const ORDER_STATUSES = [
   'cancelled',
   'rejected',
 ] as const;
-export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 export const MARKET_REASONS = [
   'priceAboveLimit',

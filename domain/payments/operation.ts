@@ -24,7 +24,6 @@ export const OPERATION_STATUSES = [
   'rejected',
   'failed',
 ] as const;
-export type OperationStatus = (typeof OPERATION_STATUSES)[number];
 
 export const VOP_RESULTS = [
   'match',

@@ -9,7 +9,6 @@ export const PROPOSAL_STATUSES = [
   'declined',
   'expired',
 ] as const;
-export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
 
 export const proposalSchema = signableSchema.shape({
   customerId: id(),

@@ -26,7 +26,6 @@ const enrolmentSchema = object({
   /** RSA, as base64 SPKI DER. */
   publicKey: string().required().max(1024),
 });
-export type EnrolmentRequest = InferType<typeof enrolmentSchema>;
 
 const enrolledPhoneSchema = object({
   id: id(),

@@ -24,7 +24,6 @@ const signatureSchema = object({
   signerName: string().required(),
   signedAt: moment(),
 });
-export type Signature = InferType<typeof signatureSchema>;
 
 /** What proposals and applications have in common. */
 export const signableSchema = object({
