@@ -1,6 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { bankForTests } from '../../dev/testing/bankForTests';
 import { topUpRequest } from '../../dev/testing/topUps';
+import { enqueue } from './job';
+import { startWorker } from './worker';
 
 const bank = bankForTests();
 
@@ -30,4 +32,23 @@ test('payments still leave after the queue loses two connections at once', async
   expect(await anna.pay(topUpRequest(anna))).toMatchObject({
     status: 'executed',
   });
+});
+
+test('a runner whose first look-up of its tasks is cut is replaced', async () => {
+  let ran = false;
+  const job = { name: 'probe', run: async () => void (ran = true) };
+  const waiting = `from pg_locks where not granted and relation = 'graphile_worker._private_tasks'::regclass
+    and database = (select oid from pg_database where datname = current_database())`;
+
+  await bank.db.transaction(async tx => {
+    await tx.unprepared('lock graphile_worker._private_tasks in share mode');
+    onTestFinished((await startWorker([job], bank.services)).stop);
+    await expect
+      .poll(() => bank.db.run(`select pg_terminate_backend(pid) ${waiting}`))
+      .toBe(1);
+    await expect.poll(() => bank.db.run(`select ${waiting}`)).toBe(0);
+  });
+
+  await enqueue(bank.db, job, {});
+  await expect.poll(() => ran, { timeout: 40_000 }).toBe(true);
 });

@@ -2,10 +2,12 @@ import {
   Logger,
   run,
   runMigrations,
+  type Runner,
   type RunnerOptions,
   type Task,
 } from 'graphile-worker';
 import { once } from 'node:events';
+import type { Pool } from 'pg';
 import { createPool } from '../database/pool';
 import { logFailure } from '../failures';
 import type { Services } from '../services';
@@ -17,6 +19,8 @@ const CONCURRENT_JOBS = 100;
 const QUEUE_POOL_SIZE = 3;
 const COMPLETION_BATCH_MS = 100;
 const RESTART_PAUSE_MS = 250;
+// A healthy runner looks for jobs every two seconds.
+const STALL_MS = 10_000;
 
 const asTask =
   (job: Job, services: Services): Task =>
@@ -27,27 +31,49 @@ const asTask =
       throw new Error('see the server log');
     });
 
+/** Ends when the runner begins to shut down, or has long neither fetched nor started a job. */
+async function watch({ events }: Runner, stopping: AbortSignal) {
+  const ended = new AbortController();
+  const end = () => ended.abort();
+  let active = false;
+  const stall = setInterval(
+    () => (active ? (active = false) : end()),
+    STALL_MS,
+  );
+  events.on('localQueue:getJobs:complete', () => (active = true));
+  events.on('job:start', () => (active = true));
+  events.on('pool:gracefulShutdown', end);
+  stopping.addEventListener('abort', end, { signal: ended.signal });
+  if (!stopping.aborted) await once(ended.signal, 'abort');
+  clearInterval(stall);
+}
+
 /**
- * After some database errors the queue's runner begins to shut itself down, and may never
- * finish. So this returns as soon as it begins, and the caller starts another.
+ * A cut connection can leave the queue's runner shutting down for ever, or failing every fetch
+ * on an error that it has cached. Either way this returns, and the caller starts another.
  */
-async function workUntil(stopping: AbortSignal, options: RunnerOptions) {
-  const runner = await run(options);
-  await Promise.allSettled([
-    once(runner.events, 'pool:gracefulShutdown', { signal: stopping }),
-  ]);
-  const stopped = Promise.allSettled([runner.stop(), runner.promise]);
+async function workUntil(
+  stopping: AbortSignal,
+  options: RunnerOptions,
+  pgPool: Pool,
+) {
+  // A runner shares nothing with the last: the queue keeps its caches by options object.
+  const runner = await run({ ...options, pgPool });
+  await watch(runner, stopping);
+  const stopped = Promise.allSettled([runner.stop(), runner.promise]).then(() =>
+    pgPool.end(),
+  );
   if (stopping.aborted) await stopped;
 }
 
 export async function startWorker(jobs: Job[], services: Services) {
   const { log, settings, db } = services;
-  const pgPool = createPool(
-    { connectionString: settings.DATABASE_URL, max: QUEUE_POOL_SIZE },
-    log,
-  );
+  const newPool = () =>
+    createPool(
+      { connectionString: settings.DATABASE_URL, max: QUEUE_POOL_SIZE },
+      log,
+    );
   const options: RunnerOptions = {
-    pgPool,
     taskList: Object.fromEntries(
       jobs.map(job => [job.name, asTask(job, services)]),
     ),
@@ -69,13 +95,13 @@ export async function startWorker(jobs: Job[], services: Services) {
   // The queue installs its own tables, so processes that start together take turns.
   await db.transaction(async tx => {
     await tx.run("select pg_advisory_xact_lock(hashtext('install queue'))");
-    await runMigrations(options);
+    const pgPool = newPool();
+    await runMigrations({ ...options, pgPool }).finally(() => pgPool.end());
   });
 
-  const working = repeat(RESTART_PAUSE_MS, stopping =>
-    workUntil(stopping, options).catch((error: Error) =>
+  return repeat(RESTART_PAUSE_MS, stopping =>
+    workUntil(stopping, options, newPool()).catch((error: Error) =>
       logFailure(log, 'worker failed', { error }),
     ),
   );
-  return { stop: () => working.stop().then(() => pgPool.end()) };
 }
