@@ -105,8 +105,8 @@ export const readCreditTransfer = (xml: string) =>
             field('PmtTpInf/LclInstrm/Cd')) === 'INST',
         acceptedAt: field('AccptncDtTm'),
         amountCents: euroCents(
-          field('IntrBkSttlmAmt/#text'),
-          field('IntrBkSttlmAmt/@_Ccy'),
+          field('IntrBkSttlmAmt'),
+          at('CdtTrfTxInf/IntrBkSttlmAmt', 'Ccy'),
         ),
         payerName: field('Dbtr/Nm'),
         payerIban: field('DbtrAcct/Id/IBAN'),

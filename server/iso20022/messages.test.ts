@@ -87,6 +87,23 @@ test('a message that is cut short anywhere is not read', () => {
   }
 });
 
+test.each(['CdtTrfTxInf', 'IntrBkSttlmAmt', 'CdtrAcct', 'TxId', 'Ustrd'])(
+  'a transfer that has %s twice is not read',
+  name => {
+    const element = new RegExp(`<${name}[ >].*</${name}>`);
+    expect(
+      readCreditTransfer(pacs008().replace(element, '$&$&')),
+    ).toBeUndefined();
+  },
+);
+
+test('reads a message with a byte order mark, indentation, comments and CDATA', () => {
+  const xml = pacs008()
+    .replaceAll('><', '>\r\n  <')
+    .replace('Paolo', '\n <!-- given name --><![CDATA[Paolo]]>');
+  expect(readCreditTransfer(`\ufeff${xml}`)).toEqual(instant);
+});
+
 describe('against the ISO 20022 schemas', () => {
   const folder = '../shared/iso20022';
   const read = (name: string) => readFileSync(`${folder}/${name}`, 'utf8');

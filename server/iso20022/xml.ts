@@ -1,18 +1,10 @@
+import { parseXml, XmlElement, type XmlDocument } from '@rgrove/parse-xml';
 import XmlBuilder from 'fast-xml-builder';
-import { XMLParser } from 'fast-xml-parser';
 import { randomUUID } from 'node:crypto';
 import { string, type Schema } from '../../domain/api/yup';
 import { epcTimestamp } from '../../domain/transfers/network';
 
 const builder = new XmlBuilder({ ignoreAttributes: false });
-
-const parser = new XMLParser({
-  ignoreAttributes: false,
-  removeNSPrefix: true,
-  parseTagValue: false,
-  // Without this, a reference such as "&#232;" is left undecoded.
-  htmlEntities: true,
-});
 
 /** Elements are written in the order of their keys. Undefined ones are left out. */
 export const writeDocument = (messageName: string, content: object) =>
@@ -24,16 +16,31 @@ export const writeDocument = (messageName: string, content: object) =>
     },
   });
 
-/** Gives the value at a path such as "GrpHdr/MsgId". A repeated element has none. */
-type Lookup = (path: string) => unknown;
+/** Gives the text at a path such as "GrpHdr/MsgId", or one of that element's attributes. */
+type Lookup = (path: string, attribute?: string) => unknown;
 
-const valueAt = (root: unknown, path: string) =>
-  path
+/** Stands for a field that is repeated or holds elements. No schema accepts it. */
+const AMBIGUOUS = Object.freeze([]);
+
+const childrenNamed = (parent: XmlDocument | XmlElement, name: string) =>
+  parent.children.filter(
+    (child): child is XmlElement =>
+      child instanceof XmlElement &&
+      child.name.slice(child.name.indexOf(':') + 1) === name,
+  );
+
+function valueAt(document: XmlDocument, path: string, attribute?: string) {
+  const [element, twin] = path
     .split('/')
     .reduce(
-      (node, name) => (node as Record<string, unknown> | undefined)?.[name],
-      root,
+      ([parent, other], name) =>
+        parent && !other ? childrenNamed(parent, name) : [],
+      childrenNamed(document, 'Document'),
     );
+  if (twin || element?.children.some(child => child instanceof XmlElement))
+    return AMBIGUOUS;
+  return (attribute ? element?.attributes[attribute] : element?.text)?.trim();
+}
 
 /** Gives nothing for a text that is not such a message. */
 export function readDocument<Message>(
@@ -42,12 +49,15 @@ export function readDocument<Message>(
   schema: Pick<Schema<Message>, 'validateSync'>,
   pick: (at: Lookup) => Record<keyof Message, unknown>,
 ) {
-  // ISO 20022 has no use for a document type, whose entities could grow without bound.
-  if (xml.includes('<!DOCTYPE') || xml.includes('\0')) return undefined;
+  // ISO 20022 has no use for a document type.
+  if (xml.includes('<!DOCTYPE')) return undefined;
   try {
-    // Unless told to validate, the parser accepts a document that was cut short.
-    const root = valueAt(parser.parse(xml, true), `Document/${rootName}`);
-    return schema.validateSync(pick(path => valueAt(root, path)));
+    const document = parseXml(xml);
+    return schema.validateSync(
+      pick((path, attribute) =>
+        valueAt(document, `${rootName}/${path}`, attribute),
+      ),
+    );
   } catch {
     return undefined;
   }
