@@ -1,5 +1,6 @@
 import type { MovementFilter } from '../../domain/accounts/movementFilter';
 import { searchTerms } from '../../domain/accounts/searchTerms';
+import type { Bind } from '../database/bind';
 
 export const MOVEMENT_COLUMNS = `id::text, account_id, booking_date, value_date, amount_cents,
   description, counterparty, category, operation_id, pending`;
@@ -13,9 +14,6 @@ export const PENDING = `(
     -amount_cents as amount_cents, description, counterparty, category, operation_id, search,
     (extract(epoch from placed_at) * 1000)::bigint as position, true as pending
   from holds) held`;
-
-/** Gives the placeholder for a value, which is sent apart from the SQL. */
-export type Bind = (value: unknown) => string;
 
 /** Each condition is on a column of the index, so that a search reads no table rows. */
 export function conditionsOf(filter: MovementFilter, bind: Bind) {

@@ -2,16 +2,11 @@ import type { Movement } from '../../domain/accounts/movement';
 import type { MovementFilter } from '../../domain/accounts/movementFilter';
 import { DEFAULT_PAGE_SIZE } from '../../domain/api/schemas';
 import { isDay } from '../../domain/calendar/days';
+import { bindingTo } from '../database/bind';
 import type { Queries } from '../database/database';
 import { Problem } from '../http/Problem';
 import { findAccount } from './accounts';
-import {
-  BOOKED,
-  conditionsOf,
-  MOVEMENT_COLUMNS,
-  PENDING,
-  type Bind,
-} from './movementSql';
+import { BOOKED, conditionsOf, MOVEMENT_COLUMNS, PENDING } from './movementSql';
 
 export interface OwnedAccount {
   customerId: string;
@@ -46,7 +41,7 @@ export async function pageMovements(
   }: PageRequest,
 ) {
   const values: unknown[] = [customerId, accountId, ...readCursor(cursor)];
-  const bind: Bind = value => `$${values.push(value)}`;
+  const bind = bindingTo(values);
   const conditions = conditionsOf(filter, bind);
   if (filter.status)
     conditions.push(`pending = ${bind(filter.status === 'pending')}`);

@@ -1,6 +1,7 @@
 import type { Category } from '../../domain/accounts/categories';
 import { romeDay, type Day } from '../../domain/calendar/days';
 import { foldText } from '../../domain/text';
+import { bindingTo } from '../database/bind';
 import type { Queries } from '../database/database';
 
 /** The bank's side of a posting. */
@@ -54,45 +55,64 @@ export const searchTextOf = (
     .slice(0, MAX_SEARCH_CHARACTERS)
     .toWellFormed();
 
-// The accounts are read from the legs: given as an array, they make PostgreSQL plan anew each time.
-const POST = `
-  with legs as (
-    select * from json_to_recordset($2) as legs (leg smallint, "accountId" uuid,
-      "bankAccount" text, "amountCents" bigint, description text, counterparty text,
-      category text, "operationId" uuid, search text)
-  ), written as (
-    insert into entries (posting_key, leg, account_id, bank_account, amount_cents, booking_date,
-      value_date, description, counterparty, category, operation_id, search, recorded_at)
-    select $1, leg, "accountId", "bankAccount", "amountCents", $3,
-      $4, description, counterparty, category, "operationId", search, $5
-    from legs
-    on conflict (posting_key, leg) do nothing
-    returning account_id, amount_cents
-  ), freed as (
-    delete from holds where id = $6 and account_id = any(array(select "accountId" from legs))
-    returning account_id, amount_cents
-  ), moved as (
-    update accounts set
-      balance_cents = balance_cents
-        + (select coalesce(sum(amount_cents), 0) from written where account_id = accounts.id),
-      held_cents = held_cents
-        - (select coalesce(sum(amount_cents), 0) from freed where account_id = accounts.id)
-    where id = any(array(select "accountId" from legs))
-  )
-  select from written limit 1`;
+const columnsOf = (leg: Leg) =>
+  'accountId' in leg
+    ? [
+        leg.amountCents,
+        null,
+        leg.accountId,
+        leg.description,
+        leg.counterparty,
+        leg.category,
+        leg.operationId,
+        searchTextOf(leg),
+      ]
+    : [leg.amountCents, leg.bankAccount, null, null, null, null, null, null];
+
+const totalIn = (rows: string) =>
+  `(select coalesce(sum(amount_cents), 0) from ${rows} where account_id = accounts.id)`;
+
+/** Postings come in few shapes. A statement for each runs faster than one that unpacks a list. */
+function statementFor(posting: Posting, legs: Leg[], accountIds: string[]) {
+  const { key, at, holdId } = posting;
+  const bookingDate = posting.bookingDate ?? romeDay(at);
+  const values = [key, at, bookingDate, posting.valueDate ?? bookingDate];
+  const bind = bindingTo(values);
+  const rows = legs.map(
+    (leg, index) =>
+      `($1, $2, $3, $4, ${index}, ${columnsOf(leg).map(bind).join()})`,
+  );
+  const accounts = accountIds.map(bind).join() || 'null';
+  const freed =
+    holdId &&
+    `freed as (
+      delete from holds where id = ${bind(holdId)} and account_id in (${accounts})
+      returning account_id, amount_cents
+    ),`;
+
+  const sql = `
+    with written as (
+      insert into entries (posting_key, recorded_at, booking_date, value_date, leg, amount_cents,
+        bank_account, account_id, description, counterparty, category, operation_id, search)
+      values ${rows.join()}
+      on conflict (posting_key, leg) do nothing
+      returning account_id, amount_cents
+    ), ${freed ?? ''} moved as (
+      update accounts set balance_cents = balance_cents + ${totalIn('written')}
+        ${freed ? `, held_cents = held_cents - ${totalIn('freed')}` : ''}
+      where id in (${accounts})
+    )
+    select from written limit 1`;
+  return { sql, values };
+}
 
 /**
  * Books a posting and moves the balances, with no check on funds: a hold does that.
  * Gives false if its key was booked before. With two customer accounts it needs a transaction.
  */
 export async function post(db: Queries, posting: Posting) {
-  const legs = posting.legs
-    .filter(leg => leg.amountCents !== 0)
-    .map((leg, index) => ({
-      ...leg,
-      leg: index,
-      search: 'accountId' in leg ? searchTextOf(leg) : null,
-    }));
+  const legs = posting.legs.filter(leg => leg.amountCents !== 0);
+  if (legs.length === 0) return false;
   const accountIds = [
     ...new Set(legs.flatMap(leg => ('accountId' in leg ? leg.accountId : []))),
   ];
@@ -104,14 +124,6 @@ export async function post(db: Queries, posting: Posting) {
     );
   }
 
-  const bookingDate = posting.bookingDate ?? romeDay(posting.at);
-  const written = await db.run(POST, [
-    posting.key,
-    JSON.stringify(legs),
-    bookingDate,
-    posting.valueDate ?? bookingDate,
-    posting.at,
-    posting.holdId,
-  ]);
-  return written > 0;
+  const { sql, values } = statementFor(posting, legs, accountIds);
+  return (await db.run(sql, values)) > 0;
 }
