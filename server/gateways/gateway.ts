@@ -1,4 +1,5 @@
-import { request } from 'undici';
+import { EventEmitter } from 'node:events';
+import { Pool } from 'undici';
 import type { Schema } from '../../domain/api/yup';
 import type { Settings } from '../environment';
 
@@ -50,33 +51,41 @@ export interface Gateway {
 export type Gateways = Record<GatewayName, Gateway>;
 
 function connect(name: GatewayName, address: string, key: string): Gateway {
-  async function text(call: GatewayCall<string>) {
-    const { status, body } = await request(
-      address.replace(/\/$/, '') + call.path,
-      {
-        method: call.body === undefined ? 'GET' : 'POST',
-        body: call.body,
-        headers: {
-          authorization: `Bearer ${key}`,
-          'idempotency-key': call.idempotencyKey,
-          ...call.headers,
-        },
-        signal: AbortSignal.timeout(call.timeoutMs ?? GATEWAY_TIMEOUT_MS),
+  const { origin, pathname } = new URL(address);
+  const basePath = pathname.replace(/\/$/, '');
+  const pool = new Pool(origin);
+
+  async function exchange(call: GatewayCall<string>, signal: EventEmitter) {
+    const answer = await pool.request({
+      path: basePath + call.path,
+      method: call.body === undefined ? 'GET' : 'POST',
+      body: call.body,
+      headers: {
+        authorization: `Bearer ${key}`,
+        'idempotency-key': call.idempotencyKey,
+        ...call.headers,
       },
-    )
-      .then(async answer => ({
-        status: answer.statusCode,
-        body: await answer.body.text(),
-      }))
-      .catch((error: Error) => {
-        throw new GatewayError(
-          name,
-          error.name === 'TimeoutError' ? 'timeout' : 'unreachable',
-        );
-      });
-    if (status >= 300) throw new GatewayError(name, `status ${status}`);
-    return body;
+      signal,
+    });
+    return { status: answer.statusCode, body: await answer.body.text() };
   }
+
+  const text = (call: GatewayCall<string>) =>
+    new Promise<string>((resolve, reject) => {
+      const fail = (code: string) => reject(new GatewayError(name, code));
+      const signal = new EventEmitter();
+      // undici heeds a signal only once it has connected, so the time-out does not wait for it.
+      const deadline = setTimeout(() => {
+        fail('timeout');
+        signal.emit('abort');
+      }, call.timeoutMs ?? GATEWAY_TIMEOUT_MS);
+      exchange(call, signal)
+        .then(({ status, body }) =>
+          status < 300 ? resolve(body) : fail(`status ${status}`),
+        )
+        .catch(() => fail('unreachable'))
+        .finally(() => clearTimeout(deadline));
+    });
 
   return {
     text,
