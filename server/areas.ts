@@ -18,8 +18,11 @@ import { taxes } from './taxes';
 import { topUps } from './topUps';
 import { transfers } from './transfers';
 
+// Express tries routes one by one, so the busiest areas come first.
 export const areas: Area[] = [
+  payments,
   accounts,
+  transfers,
   auth,
   checkout,
   collections,
@@ -27,7 +30,6 @@ export const areas: Area[] = [
   customers,
   investments,
   ledger,
-  payments,
   products,
   proposals,
   quickRepeat,
@@ -36,5 +38,4 @@ export const areas: Area[] = [
   slips,
   taxes,
   topUps,
-  transfers,
 ];

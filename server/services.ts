@@ -1,6 +1,7 @@
 import type { Clock } from './clock';
 import type { Database } from './database/database';
 import type { Gateways } from './gateways/gateway';
+import type { FollowUps } from './jobs/followUps';
 import type { Log } from './log';
 import type { Settings } from './environment';
 
@@ -11,4 +12,5 @@ export interface Services {
   log: Log;
   settings: Settings;
   gateways: Gateways;
+  followUps: FollowUps;
 }

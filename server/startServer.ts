@@ -4,6 +4,7 @@ import { requireMigrations } from './database/migrate';
 import { connectGateways } from './gateways/gateway';
 import { createApp } from './http/createApp';
 import { listen } from './http/listen';
+import { trackFollowUps } from './jobs/followUps';
 import { startSweeps } from './jobs/sweeps';
 import { startWorker } from './jobs/worker';
 import type { Services } from './services';
@@ -27,6 +28,7 @@ export async function startServer(
     ...handedIn,
     db,
     gateways: connectGateways(settings),
+    followUps: trackFollowUps(log),
   };
 
   const worker = await startWorker(
@@ -52,6 +54,7 @@ export async function startServer(
     services,
     async stop() {
       await Promise.all([http.stop(), sweeps.stop(), worker.stop()]);
+      await services.followUps.finished();
       await db.close();
     },
   };

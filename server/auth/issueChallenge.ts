@@ -47,7 +47,7 @@ const SAVE_CHALLENGE = `
   returning id`;
 
 async function findRecipient({ db, clock }: Services, customerId: string) {
-  const recipient = await db.find<Recipient>(
+  const recipient = await db.lookUps.find<Recipient>(
     `select phone, language, blocked, locked_until,
        exists (select from devices where customer_id = $1) as enrolled
      from customers join lockouts using (customer_code) where id = $1`,

@@ -25,7 +25,7 @@ const FIND_SESSIONS = `
 /** Only reads, so polling never keeps a sign-in alive. Requests that arrive together share a query. */
 export function sessionFinder({ db, clock }: Services) {
   const lookUp = batched((tokenHashes: Buffer[]) =>
-    db.all<{ customerId: string | null }>(FIND_SESSIONS, [
+    db.lookUps.all<{ customerId: string | null }>(FIND_SESSIONS, [
       tokenHashes,
       clock.now(),
     ]),
@@ -33,7 +33,7 @@ export function sessionFinder({ db, clock }: Services) {
 
   return async (accessToken: string) => {
     const tokenHash = sha256(accessToken);
-    const { customerId } = (await lookUp(tokenHash)) ?? {};
+    const { customerId } = await lookUp(tokenHash);
     return customerId ? { customerId, tokenHash } : undefined;
   };
 }

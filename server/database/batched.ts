@@ -15,9 +15,9 @@ export function batched<Key, Value>(
     return { keys, values };
   }
 
-  return async (key: Key) => {
+  return async (key: Key): Promise<Awaited<Value>> => {
     const { keys, values } = (gathering ??= gather());
     const place = keys.push(key) - 1;
-    return (await values)[place];
+    return (await values)[place] as Awaited<Value>;
   };
 }

@@ -1,29 +1,17 @@
-import {
-  type Pool,
-  TypeOverrides,
-  types,
-  type PoolClient,
-  type QueryArrayResult,
-} from 'pg';
-import { Problem } from '../http/Problem';
+import { type Pool, TypeOverrides, types } from 'pg';
+import { MINUTE_MS } from '../../domain/calendar/days';
 import type { Log } from '../log';
 import { StartupError } from '../StartupError';
 import { GatheringSocket } from './GatheringSocket';
 import { createPool } from './pool';
+import { queriesOn, type Queries } from './queries';
+import { sharedTrips } from './sharedTrips';
 
-/** Plain SQL, prepared on first use. Columns come back in camelCase. */
-export interface Queries {
-  all<Row>(sql: string, values?: unknown[]): Promise<Row[]>;
-  first<Row>(sql: string, values?: unknown[]): Promise<Row | undefined>;
-  /** The first row; with none, the call answers 404. */
-  find<Row>(sql: string, values?: unknown[]): Promise<Row>;
-  /** Gives the number of rows touched. */
-  run(sql: string, values?: unknown[]): Promise<number>;
-  /** For SQL that is put together per call, or whose best plan depends on its values. */
-  unprepared<Row>(sql: string, values?: unknown[]): Promise<Row[]>;
-}
+export type { Queries };
 
 export interface Database extends Queries {
+  /** Only for quick reads that take no lock: those of many requests go in one round trip. */
+  lookUps: Queries;
   /** Inside `work` use only `tx`: waiting for a second connection can exhaust the pool. */
   transaction<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
@@ -35,49 +23,6 @@ const columnTypes = new TypeOverrides();
 columnTypes.setTypeParser(INT8, Number);
 columnTypes.setTypeParser(DATE, text => text);
 columnTypes.setTypeParser(TIMESTAMPTZ, text => parseMoment(text).toISOString());
-
-function remembered(compute: (text: string, index: number) => string) {
-  const known = new Map<string, string>();
-  return (text: string) => {
-    const value = known.get(text) ?? compute(text, known.size);
-    known.set(text, value);
-    return value;
-  };
-}
-
-const statementName = remembered((_sql, index) => `s${index}`);
-const camelCase = remembered(column =>
-  column.replace(/_(.)/g, (_match, letter: string) => letter.toUpperCase()),
-);
-
-function toRows<Row>({ fields, rows }: QueryArrayResult) {
-  const names = fields.map(field => camelCase(field.name));
-  return rows.map(values => {
-    const row: Record<string, unknown> = {};
-    names.forEach((name, index) => (row[name] = values[index]));
-    return row as Row;
-  });
-}
-
-function queriesOn(client: Pool | PoolClient): Queries {
-  const prepared = (text: string, values?: unknown[]) =>
-    client.query({ name: statementName(text), text, values, rowMode: 'array' });
-  const first = async <Row>(sql: string, values?: unknown[]) =>
-    toRows<Row>(await prepared(sql, values))[0];
-
-  return {
-    first,
-    all: async (sql, values) => toRows(await prepared(sql, values)),
-    run: async (sql, values) => (await prepared(sql, values)).rowCount ?? 0,
-    unprepared: async (text, values) =>
-      toRows(await client.query({ text, values, rowMode: 'array' })),
-    async find<Row>(sql: string, values?: unknown[]) {
-      const row = await first<Row>(sql, values);
-      if (!row) throw new Problem('notFound');
-      return row;
-    },
-  };
-}
 
 async function inTransaction<Result>(
   pool: Pool,
@@ -108,6 +53,10 @@ export async function openDatabase(
     {
       connectionString: url,
       max: poolSize,
+      // A new connection would have to prepare and plan every statement again.
+      idleTimeoutMillis: 0,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: MINUTE_MS,
       types: columnTypes,
       options,
       pipeline: true,
@@ -125,6 +74,7 @@ export async function openDatabase(
 
   return {
     ...queriesOn(pool),
+    lookUps: queriesOn(sharedTrips(pool)),
     transaction: work => inTransaction(pool, work),
     close: () => pool.end(),
   };

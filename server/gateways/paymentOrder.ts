@@ -16,11 +16,6 @@ export const paidThrough = (
   async dispatch(operation, { gateways }) {
     const { reference, kind, amountCents, executionDate, payload, details } =
       operation;
-    const payer = {
-      name: operation.payerName,
-      taxCode: operation.payerTaxCode,
-      iban: operation.payerIban,
-    };
     const { status, ...answer } = await gateways[gateway].json(
       {
         path: '/payments',
@@ -30,7 +25,7 @@ export const paidThrough = (
           kind,
           amountCents,
           executionDate,
-          payer,
+          payer: operation.payer,
           payload,
           details,
         },

@@ -36,15 +36,22 @@ function readBody({ body, consumes }: Endpoint, request: Request): unknown {
   return body ? validate(body, request.body) : request.body;
 }
 
-const readInput = (endpoint: Endpoint, request: Request) => ({
-  // A path that cannot name anything is answered like one that names nothing.
-  params: endpoint.params && readParams(endpoint.params, request),
-  idempotencyKey: endpoint.idempotent && readIdempotencyKey(request),
-  query:
-    endpoint.query &&
-    validate<unknown>(endpoint.query, withoutBlanks(request.query)),
-  body: readBody(endpoint, request),
-});
+function readCall(endpoint: Endpoint, request: Request, response: Response) {
+  const { session } = callerOf(response);
+  return {
+    // A path that cannot name anything is answered like one that names nothing.
+    params: endpoint.params && readParams(endpoint.params, request),
+    idempotencyKey: endpoint.idempotent && readIdempotencyKey(request),
+    query:
+      endpoint.query &&
+      validate<unknown>(endpoint.query, withoutBlanks(request.query)),
+    body: readBody(endpoint, request),
+    customerId: session?.customerId,
+    tokenHash: session?.tokenHash,
+    request,
+    response,
+  };
+}
 
 function readParams(
   schema: NonNullable<Endpoint['params']>,
@@ -78,9 +85,8 @@ export function serveRoute(
   const audited = endpoint.access === 'backoffice' && endpoint.method !== 'GET';
 
   const serve: RequestHandler = async (request, response) => {
-    const input = readInput(endpoint, request);
     const answer = await handle(
-      { ...input, ...callerOf(response).session, request, response },
+      readCall(endpoint, request, response),
       services,
     );
     if (audited) {

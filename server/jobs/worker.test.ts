@@ -8,6 +8,12 @@ const bank = bankForTests();
 
 const BLOCKED = `from pg_stat_activity where datname = current_database() and wait_event = 'advisory'`;
 
+/** A payment reaches the queue only if its first attempt goes unanswered. */
+async function payAtSecondAttempt(customer) {
+  await bank.simulator.put('/faults/topup', { mode: 'down', times: 1 });
+  return customer.pay(topUpRequest(customer));
+}
+
 test('payments still leave after the queue loses two connections at once', async () => {
   const anna = await bank.newCustomer();
   await bank.db.unprepared(`
@@ -20,7 +26,7 @@ test('payments still leave after the queue loses two connections at once', async
   await bank.db.transaction(async tx => {
     await tx.run('select pg_advisory_xact_lock(1)');
     for (const completions of [1, 2]) {
-      await anna.pay(topUpRequest(anna));
+      await payAtSecondAttempt(anna);
       await expect
         .poll(() => bank.db.run(`select ${BLOCKED}`))
         .toBe(completions);
@@ -29,7 +35,7 @@ test('payments still leave after the queue loses two connections at once', async
     await expect.poll(() => bank.db.run(`select ${BLOCKED}`)).toBe(0);
   });
 
-  expect(await anna.pay(topUpRequest(anna))).toMatchObject({
+  expect(await payAtSecondAttempt(anna)).toMatchObject({
     status: 'executed',
   });
 });

@@ -58,7 +58,10 @@ async function workUntil(
   pgPool: Pool,
 ) {
   // A runner shares nothing with the last: the queue keeps its caches by options object.
-  const runner = await run({ ...options, pgPool });
+  const runner = await run({ ...options, pgPool }).catch((error: Error) => {
+    void pgPool.end();
+    throw error;
+  });
   await watch(runner, stopping);
   const stopped = Promise.allSettled([runner.stop(), runner.promise]).then(() =>
     pgPool.end(),
@@ -100,8 +103,9 @@ export async function startWorker(jobs: Job[], services: Services) {
   });
 
   return repeat(RESTART_PAUSE_MS, stopping =>
-    workUntil(stopping, options, newPool()).catch((error: Error) =>
-      logFailure(log, 'worker failed', { error }),
+    workUntil(stopping, options, newPool()).then(
+      () => stopping.aborted || log.warn('job runner replaced'),
+      (error: Error) => logFailure(log, 'worker failed', { error }),
     ),
   );
 }

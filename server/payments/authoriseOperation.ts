@@ -9,17 +9,20 @@ import { later } from '../clock';
 import type { Queries } from '../database/database';
 import { together } from '../database/together';
 import { Problem } from '../http/Problem';
-import { enqueue } from '../jobs/job';
 import { placeHold } from '../ledger/holds';
 import { countQuickRepeatUse } from '../quickRepeat/countUse';
 import type { Services } from '../services';
-import { ATTEMPT_LEASE_MS, dispatchPayment } from './dispatchPayment';
+import {
+  ATTEMPT_LEASE_MS,
+  DISPATCHED_COLUMNS,
+  makeAttempt,
+} from './dispatchPayment';
 import { closeUnpaid } from './endOperation';
 import { enforceLimits } from './enforceLimits';
 import { HANDLERS } from './handlers';
 import { holdFor } from './movementOf';
-import { OPERATION_COLUMNS, spentTodayCents } from './operations';
-import type { OwnedOperation } from './paymentHandler';
+import { spentTodayCents } from './operations';
+import type { Dispatched, OwnedOperation } from './paymentHandler';
 
 /** How long what was looked up and verified for a payment is trusted. */
 export const AUTHORISE_WITHIN_MS = 30 * MINUTE_MS;
@@ -58,8 +61,8 @@ function approvalFor(operation: OwnedOperation, now: Date): Approval {
 const MARK_AUTHORISED = `
   update operations set status = 'pending', authorised_at = $2, execution_date = $3,
     funds = case when future_dated and not $4 then 'untouched' else 'held' end,
-    next_attempt_at = $5, release_hold_at = $6
-  where id = $1 and status = 'awaitingAuth' returning ${OPERATION_COLUMNS}`;
+    attempts = $4::int, next_attempt_at = $5, release_hold_at = $6
+  where id = $1 and status = 'awaitingAuth' returning ${DISPATCHED_COLUMNS}`;
 
 function markAuthorised(tx: Queries, open: OwnedOperation, now: Date) {
   // Midnight or a cut-off may have passed since the payment was prepared.
@@ -70,7 +73,7 @@ function markAuthorised(tx: Queries, open: OwnedOperation, now: Date) {
   const leavesNow = executionDate === today;
 
   return tx
-    .first<OwnedOperation>(MARK_AUTHORISED, [
+    .first<Dispatched>(MARK_AUTHORISED, [
       open.id,
       now,
       executionDate,
@@ -85,7 +88,7 @@ function markAuthorised(tx: Queries, open: OwnedOperation, now: Date) {
     });
 }
 
-/** The cap check, the hold and the dispatch job commit together or not at all. */
+/** The cap check, the hold and the record of the first attempt commit together or not at all. */
 async function commitPayment(tx: Queries, open: OwnedOperation, now: Date) {
   const [spentBefore, operation] = await together(
     () => spentTodayCents(tx, open.customerId, now),
@@ -94,14 +97,11 @@ async function commitPayment(tx: Queries, open: OwnedOperation, now: Date) {
   enforceLimits({ ...open, spentTodayCents: spentBefore });
   if (!operation) throw new Problem('operationNotOpen');
 
-  const { id, kind, funds, executionDate } = operation;
+  const { kind, funds } = operation;
   await together(
     async () => HANDLERS[kind].onAuthorised?.(tx, operation, now),
     () => countQuickRepeatUse(tx, operation, now),
     async () => funds === 'held' && placeHold(tx, holdFor(operation, now)),
-    async () =>
-      executionDate === romeDay(now) &&
-      enqueue(tx, dispatchPayment, { id, attempts: 0 }),
   );
   return operation;
 }
@@ -117,20 +117,24 @@ export const challengeOperation = (
     method,
   );
 
-export function authoriseOperation(
+export async function authoriseOperation(
   services: Services,
-  operation: OwnedOperation,
+  open: OwnedOperation,
   proof: Proof,
-) {
-  const { clock } = services;
-  return confirmChallenge(
+): Promise<OwnedOperation> {
+  const { clock, followUps } = services;
+  const authorised = await confirmChallenge(
     services,
-    approvalFor(operation, clock.now()),
+    approvalFor(open, clock.now()),
     proof,
     {
-      onApproved: tx => commitPayment(tx, operation, clock.now()),
+      onApproved: tx => commitPayment(tx, open, clock.now()),
       onExhausted: tx =>
-        closeUnpaid(tx, operation.id, 'tooManyWrongCodes', clock.now()),
+        closeUnpaid(tx, open.id, 'tooManyWrongCodes', clock.now()),
     },
   );
+  const { attempts, payer, ...operation } = authorised;
+  // Not through the queue, where it could wait behind a night's scheduled payments.
+  if (attempts > 0) followUps.add(makeAttempt(authorised, services));
+  return operation;
 }

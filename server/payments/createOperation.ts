@@ -80,7 +80,11 @@ async function examine(
   const handler = HANDLERS[kind];
   const now = clock.now();
   const today = romeDay(now);
-  const account = await findPayingAccount(db, customerId, request.accountId);
+  const account = await findPayingAccount(
+    db.lookUps,
+    customerId,
+    request.accountId,
+  );
 
   const wanted = wantedDate(request, today);
   const futureDated = wanted > today;
@@ -133,7 +137,7 @@ export async function createOperation(
   const destination = rules.destination?.(payload);
   const now = clock.now();
 
-  const history = await db.find<History>(READ_HISTORY, [
+  const history = await db.lookUps.find<History>(READ_HISTORY, [
     customerId,
     romeMoment(romeDay(now)),
     idempotencyKey,

@@ -3,6 +3,7 @@ import { later } from '../clock';
 import { logFailure } from '../failures';
 import { GATEWAY_TIMEOUT_MS } from '../gateways/gateway';
 import type { Job } from '../jobs/job';
+import type { Services } from '../services';
 import { settle } from './endOperation';
 import { HANDLERS } from './handlers';
 import { OPERATION_COLUMNS } from './operations';
@@ -22,46 +23,49 @@ const intervalAfter = (attempts: number) =>
     EAGER_INTERVAL_MS * 1.3 ** Math.max(0, attempts - EAGER_ATTEMPTS),
   );
 
+export const DISPATCHED_COLUMNS = `${OPERATION_COLUMNS}, attempts, (
+  select json_build_object('name', full_name, 'iban', iban, 'taxCode', tax_code)
+  from accounts join customers on customers.id = accounts.customer_id
+  where accounts.id = account_id) as payer`;
+
+/** Sends a payment or asks about it, once the attempt is on record. */
+export async function makeAttempt(operation: Dispatched, services: Services) {
+  const { db, clock, log } = services;
+  const startedAt = clock.now();
+  const { id, kind, attempts } = operation;
+
+  // Silence is not failure: the money may have left, so only an answer ends a payment.
+  const answer = await HANDLERS[kind]
+    .dispatch(operation, services)
+    .catch((error: Error) => {
+      logFailure(log, 'no answer', { operationId: id, error });
+      return { status: 'pending' as const };
+    });
+
+  if (answer.status === 'pending') {
+    await db.run(
+      'update operations set next_attempt_at = $3 where id = $1 and attempts = $2',
+      [id, attempts, later(startedAt, intervalAfter(attempts))],
+    );
+  } else {
+    await db.transaction(tx => settle(tx, id, answer, clock.now()));
+  }
+}
+
 // Matching on the count of attempts makes a job that runs twice do nothing the second time.
 const BEGIN_ATTEMPT = `
   update operations set attempts = attempts + 1, next_attempt_at = $3
-  from accounts, customers
-  where operations.id = $1 and attempts = $2 and status = 'pending' and funds <> 'untouched'
-    and accounts.id = account_id and customers.id = operations.customer_id
-  returning ${OPERATION_COLUMNS}, attempts,
-    full_name as payer_name, iban as payer_iban, tax_code as payer_tax_code`;
+  where id = $1 and attempts = $2 and status = 'pending' and funds <> 'untouched'
+  returning ${DISPATCHED_COLUMNS}`;
 
 export const dispatchPayment: Job<{ id: string; attempts: number }> = {
   name: 'dispatchPayment',
   async run({ id, attempts }, services) {
-    const { db, clock, log } = services;
-    const startedAt = clock.now();
-    const operation = await db.first<Dispatched>(BEGIN_ATTEMPT, [
+    const operation = await services.db.first<Dispatched>(BEGIN_ATTEMPT, [
       id,
       attempts,
-      later(startedAt, ATTEMPT_LEASE_MS),
+      later(services.clock.now(), ATTEMPT_LEASE_MS),
     ]);
-    if (!operation) return;
-
-    // Silence is not failure: the money may have left, so only an answer ends a payment.
-    const answer = await HANDLERS[operation.kind]
-      .dispatch(operation, services)
-      .catch((error: Error) => {
-        logFailure(log, 'no answer', { operationId: id, error });
-        return { status: 'pending' as const };
-      });
-
-    if (answer.status === 'pending') {
-      await db.run(
-        'update operations set next_attempt_at = $3 where id = $1 and attempts = $2',
-        [
-          id,
-          operation.attempts,
-          later(startedAt, intervalAfter(operation.attempts)),
-        ],
-      );
-    } else {
-      await db.transaction(tx => settle(tx, id, answer, clock.now()));
-    }
+    if (operation) await makeAttempt(operation, services);
   },
 };

@@ -55,7 +55,7 @@ export async function settle(
     holdId: operation.id,
     legs: [
       ...(await feeOf(tx, operation)),
-      { ...movementOf(operation), amountCents: -amountCents },
+      { amountCents: -amountCents, ...movementOf(operation) },
       {
         ...(verdict.credit ?? { bankAccount: handler.settlementAccount }),
         amountCents,

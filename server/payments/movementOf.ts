@@ -12,8 +12,8 @@ export const movementOf = (operation: Operation) => ({
 });
 
 export const holdFor = (operation: Operation, at: Date): Hold => ({
-  ...movementOf(operation),
   id: operation.id,
   amountCents: totalCents(operation),
   at,
+  ...movementOf(operation),
 });

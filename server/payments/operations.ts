@@ -1,11 +1,15 @@
 import { romeDay, romeMoment } from '../../domain/calendar/days';
 import type { Queries } from '../database/database';
+import { packed } from '../database/packed';
 import type { OwnedOperation } from './paymentHandler';
 
-export const OPERATION_COLUMNS = `operations.id, operations.customer_id, account_id, kind, payload,
+export const OPERATION_COLUMNS = packed(
+  'operations',
+  `id, customer_id, account_id, kind, payload,
   details, payee, description, amount_cents, fee_cents, execution_date, status, funds, reason,
   reference, provider_reference, vop_result, vop_suggested_name, warning_acknowledged,
-  similar_payment_at, operations.created_at, authorised_at, settled_at, returned_at, return_reason`;
+  similar_payment_at, created_at, authorised_at, settled_at, returned_at, return_reason`,
+);
 
 /** Authorised, and not rejected or failed since. */
 export const STANDS = "status in ('pending', 'executed')";

@@ -37,9 +37,7 @@ export type Dispatched<Payload = object, Details = object> = OwnedOperation<
 > & {
   /** Counts from one. After the first, an earlier attempt may or may not have arrived. */
   attempts: number;
-  payerName: string;
-  payerIban: string;
-  payerTaxCode: string;
+  payer: { name: string; iban: string; taxCode: string };
 };
 
 export type Verdict =

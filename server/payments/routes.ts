@@ -18,13 +18,17 @@ export const paymentRoutes = [
   ),
 
   route(api.getOperation, ({ customerId, params }, { db }) =>
-    findOperation(db, customerId, params.id),
+    findOperation(db.lookUps, customerId, params.id),
   ),
 
   route(
     api.challengeOperation,
     async ({ customerId, params, body }, services) => {
-      const operation = await findOperation(services.db, customerId, params.id);
+      const operation = await findOperation(
+        services.db.lookUps,
+        customerId,
+        params.id,
+      );
       return challengeOperation(services, operation, body.method);
     },
   ),
@@ -32,7 +36,11 @@ export const paymentRoutes = [
   route(
     api.authoriseOperation,
     async ({ customerId, params, body }, services) => {
-      const operation = await findOperation(services.db, customerId, params.id);
+      const operation = await findOperation(
+        services.db.lookUps,
+        customerId,
+        params.id,
+      );
       return authoriseOperation(services, operation, body);
     },
   ),

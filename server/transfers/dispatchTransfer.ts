@@ -43,7 +43,7 @@ async function payWithinBank(
   const { credit, payeeId, reason } = await creditFor(db, {
     payeeIban,
     purpose,
-    payerName: transfer.payerName,
+    payerName: transfer.payer.name,
   });
   if (!credit) return { status: 'rejected', reason };
   return {
@@ -62,7 +62,8 @@ function toMessage(
   const { reference, payload, authorisedAt } = transfer;
   const instant = transfer.kind === 'instantTransfer';
   return {
-    ...bics,
+    payerBic: bics.payerBic,
+    payeeBic: bics.payeeBic,
     messageId: reference,
     transactionId: reference,
     endToEndId: reference,
@@ -72,8 +73,8 @@ function toMessage(
         ? epcTimestamp(new Date(authorisedAt))
         : undefined,
     amountCents: transfer.amountCents,
-    payerName: toSepaName(transfer.payerName),
-    payerIban: transfer.payerIban,
+    payerName: toSepaName(transfer.payer.name),
+    payerIban: transfer.payer.iban,
     payeeName: payload.payeeName,
     payeeIban: payload.iban,
     purpose: payload.purpose,

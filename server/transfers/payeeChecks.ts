@@ -37,7 +37,8 @@ async function askOtherBank(
   if (!bank) return { result: 'unavailable', instantReachable: true };
 
   const question = {
-    ...payee,
+    name: payee.name,
+    iban: payee.iban,
     payeeBic: bank.bic,
     ownBic: settings.BANK_BIC,
     at: clock.now(),
@@ -46,7 +47,8 @@ async function askOtherBank(
     ? await askPayeeBank(gateways.vop, question).catch(unanswered)
     : undefined;
   return {
-    ...(verification ?? { result: 'unavailable' }),
+    result: verification?.result ?? 'unavailable',
+    suggestedName: verification?.suggestedName,
     instantReachable: bank.instantReachable,
     bankName: bank.name,
   };

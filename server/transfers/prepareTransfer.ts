@@ -37,7 +37,7 @@ export async function prepareTransfer(
   if (iban === draft.payerIban) throw Problem.at('payload.iban', 'sameAccount');
 
   const now = clock.now();
-  const found = await db.first<StoredCheck & InstantStanding>(
+  const found = await db.lookUps.first<StoredCheck & InstantStanding>(
     READ_CHECK_AND_STANDING,
     [
       ...standingValues(draft.customerId, now),
