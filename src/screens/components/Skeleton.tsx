@@ -1,38 +1,26 @@
-import { useEffect } from 'react';
-import type { DimensionValue } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { View, type DimensionValue } from 'react-native';
 import { radius, useTheme } from '../../theme';
+import Pulse from './Pulse';
 
 interface Props {
   width?: DimensionValue;
   height?: number;
   round?: boolean;
+  /** For one of several inside a `Pulse`. */
+  still?: boolean;
 }
 
-const Skeleton = ({ width = '100%', height = 14, round }: Props) => {
+const Skeleton = ({ width = '100%', height = 14, round, still }: Props) => {
   const { colours } = useTheme();
-  const opacity = useSharedValue(1);
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true));
-  }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
+  const Shape = still ? View : Pulse;
   return (
-    <Animated.View
-      style={[
-        {
-          width,
-          height,
-          borderRadius: round ? radius.pill : radius.control,
-          backgroundColor: colours.divider,
-        },
-        pulse,
-      ]}
+    <Shape
+      style={{
+        width,
+        height,
+        borderRadius: round ? radius.pill : radius.control,
+        backgroundColor: colours.divider,
+      }}
     />
   );
 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { ROW_INSET } from './ListRow';
-import Row from './Row';
+import Pulse from './Pulse';
 import RowGroup from './RowGroup';
 import Skeleton from './Skeleton';
 
@@ -13,14 +13,14 @@ const SkeletonRows = ({ count = 4 }: { count?: number }) => {
     <View accessible role="progressbar" aria-label={t('common.loading')}>
       <RowGroup>
         {Array.from({ length: count }, (_, index) => (
-          <Row key={index} style={styles.row}>
-            <Skeleton width={40} height={40} />
+          <Pulse key={index} style={styles.row}>
+            <Skeleton still width={40} height={40} />
             <View style={styles.words}>
-              <Skeleton width={index % 2 ? '55%' : '75%'} />
-              <Skeleton width="40%" height={10} />
+              <Skeleton still width={index % 2 ? '55%' : '75%'} />
+              <Skeleton still width="40%" height={10} />
             </View>
-            <Skeleton width={56} />
-          </Row>
+            <Skeleton still width={56} />
+          </Pulse>
         ))}
       </RowGroup>
     </View>
@@ -30,6 +30,12 @@ const SkeletonRows = ({ count = 4 }: { count?: number }) => {
 export default memo(SkeletonRows);
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: ROW_INSET, paddingVertical: space.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: ROW_INSET,
+    paddingVertical: space.md,
+  },
   words: { flex: 1, gap: space.sm },
 });

@@ -1,18 +1,12 @@
 import { memo, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, {
-  Circle,
-  Defs,
-  LinearGradient,
-  Rect,
-  Stop,
-} from 'react-native-svg';
-import { useTheme } from '../../../theme';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { makeStyles, useTheme } from '../../../theme';
 
-const GRADIENT_HEIGHT = 720;
+// Android draws an SVG into a bitmap of its size, so this one is short and the ripples are views.
+const GRADIENT_HEIGHT = 400;
 const RIPPLE_COUNT = 12;
 const RIPPLE_GAP = 22;
-const REACH = RIPPLE_COUNT * RIPPLE_GAP;
 
 interface Props {
   /** How far below the screen's top this piece of the band begins. */
@@ -24,6 +18,7 @@ interface Props {
 /** Fills its parent with the gradient and its ripples. */
 const Band = ({ offset = 0, centredBelow }: Props) => {
   const { colours } = useTheme();
+  const ripples = useRipples();
   const gradientId = useId();
   return (
     <View
@@ -33,7 +28,7 @@ const Band = ({ offset = 0, centredBelow }: Props) => {
       <View style={{ marginTop: -offset }}>
         <Svg width="100%" height={GRADIENT_HEIGHT}>
           <Defs>
-            <LinearGradient id={gradientId} x1="0.9" y1="0" x2="0.85" y2="0.4">
+            <LinearGradient id={gradientId} x1="0.9" y1="0" x2="0.74" y2="0.7">
               <Stop offset="0" stopColor={colours.bandStart} />
               <Stop offset="1" stopColor={colours.bandEnd} />
             </LinearGradient>
@@ -47,19 +42,9 @@ const Band = ({ offset = 0, centredBelow }: Props) => {
               : [styles.centre, { marginTop: centredBelow }]
           }
         >
-          <Svg width={REACH * 2} height={REACH * 2}>
-            {Array.from({ length: RIPPLE_COUNT }, (_, ring) => (
-              <Circle
-                key={ring}
-                cx={REACH}
-                cy={REACH}
-                r={18 + ring * RIPPLE_GAP}
-                fill="none"
-                stroke={colours.onBand}
-                strokeOpacity={0.2 * (1 - ring / RIPPLE_COUNT)}
-              />
-            ))}
-          </Svg>
+          {Object.entries(ripples).map(([ring, style]) => (
+            <View key={ring} style={style} />
+          ))}
         </View>
       </View>
     </View>
@@ -75,11 +60,26 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  corner: { position: 'absolute', top: 30 - REACH, right: 40 - REACH },
-  centre: {
-    position: 'absolute',
-    top: 106 - REACH,
-    left: '50%',
-    marginLeft: -REACH,
-  },
+  corner: { position: 'absolute', top: 30, right: 40 },
+  centre: { position: 'absolute', top: 106, left: '50%' },
 });
+
+const useRipples = makeStyles(({ colours }) =>
+  Object.fromEntries(
+    Array.from({ length: RIPPLE_COUNT }, (_, ring) => {
+      const radius = 18 + ring * RIPPLE_GAP;
+      const style: ViewStyle = {
+        position: 'absolute',
+        top: -radius,
+        left: -radius,
+        width: radius * 2,
+        height: radius * 2,
+        borderRadius: radius,
+        borderWidth: 1,
+        borderColor: colours.onBand,
+        opacity: 0.2 * (1 - ring / RIPPLE_COUNT),
+      };
+      return [ring, style];
+    }),
+  ),
+);
