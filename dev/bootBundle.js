@@ -1,11 +1,12 @@
 // Starts a release bundle in Node, on a native side that agrees to everything, and fails
-// unless the sign-in screen is drawn. This catches what bundling alone can break.
+// unless it draws the sign-in screen and opens another. This catches what bundling alone can break.
 const { webcrypto } = require('node:crypto');
 const { readFileSync } = require('node:fs');
 const { runInNewContext } = require('node:vm');
 const { name } = require('../app.json');
 
-const SIGN_IN_TEXT = /^(Codice cliente|Customer code)$/;
+const GUEST_LINK = /^(Scopri la banca|Explore the bank)/;
+const GUEST_TITLE = /^(Impatto|Impact)$/;
 const SCREEN = { width: 390, height: 844, scale: 1, fontScale: 1 };
 const PATIENCE_MS = 60_000;
 
@@ -22,6 +23,11 @@ const agreeable = (members = {}) =>
     get: (_, key) =>
       key in members || key === 'then' ? members[key] : () => agreeable(),
   });
+
+function press({ memoizedProps, return: parent }) {
+  if (memoizedProps?.onPress) memoizedProps.onPress();
+  else press(parent);
+}
 
 const withConstants = constants => ({ getConstants: () => constants });
 
@@ -83,8 +89,9 @@ const phone = {
   ),
   __nativeComponentRegistry__hasComponent: () => true,
   nativeFabricUIManager: agreeable({
-    createNode(_tag, _view, _root, props) {
-      if (SIGN_IN_TEXT.test(props?.text))
+    createNode(_tag, _view, _root, props, fiber) {
+      if (GUEST_LINK.test(props?.text)) setTimeout(press, 1000, fiber);
+      if (GUEST_TITLE.test(props?.text))
         setTimeout(() => process.exit(0), 1000);
       return {};
     },
@@ -96,11 +103,11 @@ const phone = {
         createMMKV: () => agreeable({ getString() {}, getAllKeys: () => [] }),
       }),
   }),
-  __workletsModuleProxy: agreeable(),
+  __workletsModuleProxy: agreeable({ synchronizableGetDirty: () => false }),
   __reanimatedModuleProxy: agreeable(),
 };
 
-setTimeout(fail, PATIENCE_MS, 'the sign-in screen never appeared');
+setTimeout(fail, PATIENCE_MS, 'the sign-in screen never led to Impact');
 process.on('uncaughtException', fail);
 runInNewContext(readFileSync(bundle, 'utf8'), phone, {
   filename: bundle,

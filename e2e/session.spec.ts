@@ -9,7 +9,11 @@ const stored = page => page.evaluate(() => JSON.stringify(localStorage));
 
 async function openTopUp(phone, t) {
   await phone.tap(t('home.shortcuts.topUp'));
-  return phone.field(t('topUps.number'));
+  const number = phone.field(t('topUps.number'));
+  await number.waitFor();
+  // Winding the clock on would time out a call that is still open.
+  await phone.settle();
+  return number;
 }
 
 test('inactivity warns, signs out and locks the draft; a second customer sees nothing of it', async ({

@@ -61,7 +61,7 @@ function checkBundle(platform: Platform) {
     `The ${platform} bundle has grown to ${size} bytes`,
   );
   console.log(
-    `${platform}: ${sources.length} sources, all for phones; native libraries linked; starts on sign-in`,
+    `${platform}: ${sources.length} sources, all for phones; native libraries linked; starts on sign-in and opens a screen`,
   );
 }
 

@@ -58,6 +58,11 @@ export default defineConfig(() => ({
       moduleTypes,
       // CanvasKit asks for these only when it runs under Node.
       external: ['fs', 'path'],
+      // As on a phone, the screens are one file, and each runs when it is first opened.
+      output: {
+        strictExecutionOrder: true,
+        codeSplitting: { groups: [{ name: 'screens', test: /src.screens/ }] },
+      },
       checks: { pluginTimings: false },
       input: ['index.html', 'app.html'].map(
         page => `${import.meta.dirname}/${page}`,

@@ -8,10 +8,10 @@ import { useMemo, type ComponentType } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { authScreens } from '../screens/auth/screens';
 import WelcomeScreen from '../screens/auth/WelcomeScreen';
-import ImpactScreen from '../screens/content/ImpactScreen';
 import { contentScreens } from '../screens/content/screens';
 import { useTheme } from '../theme';
 import { areaScreens } from './areaScreens';
+import { builtOnArrival } from './builtOnArrival';
 import type { RootParams } from './routes';
 import Tabs from './Tabs';
 
@@ -23,14 +23,23 @@ declare module '@react-navigation/core' {
   interface RootNavigator extends RootStack {}
 }
 
-const routesOf = (screens: Record<string, () => unknown>) =>
-  Object.entries(screens).map(([name, getComponent]) => (
+const routesOf = (screens: Record<string, () => Promise<unknown>>) =>
+  Object.entries(screens).map(([name, load]) => (
     <Stack.Screen
       key={name}
       name={name as keyof RootParams}
-      getComponent={getComponent as () => ComponentType}
+      component={builtOnArrival(
+        load as () => Promise<{ default: ComponentType }>,
+      )}
     />
   ));
+
+const CUSTOMER_ROUTES = routesOf(areaScreens);
+const GUEST_ROUTES = routesOf({
+  Impact: () => import('../screens/content/ImpactScreen'),
+  ...authScreens,
+  ...contentScreens,
+});
 
 const Navigation = ({ signedIn }: { signedIn: boolean }) => {
   const { dark, colours } = useTheme();
@@ -52,13 +61,12 @@ const Navigation = ({ signedIn }: { signedIn: boolean }) => {
         {signedIn ? (
           <Stack.Group navigationKey="customer">
             <Stack.Screen name="Tabs" component={Tabs} />
-            {routesOf(areaScreens)}
+            {CUSTOMER_ROUTES}
           </Stack.Group>
         ) : (
           <Stack.Group navigationKey="guest">
-            <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
-            <Stack.Screen name="Impact" getComponent={() => ImpactScreen} />
-            {routesOf({ ...authScreens, ...contentScreens })}
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            {GUEST_ROUTES}
           </Stack.Group>
         )}
       </Stack.Navigator>

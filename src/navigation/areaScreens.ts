@@ -12,7 +12,7 @@ import { proposalsScreens } from '../screens/proposals/screens';
 import { settingsScreens } from '../screens/settings/screens';
 import { shopScreens } from '../screens/shop/screens';
 
-/** Each entry is a navigator's `getComponent`. */
+/** Each entry loads a screen's code, which therefore does not run at start. */
 export const areaScreens = {
   ...accountsScreens,
   ...checkoutScreens,

@@ -16,12 +16,11 @@ import { PRODUCTS } from '../../domain/products/products';
 import { getProposal } from '../../domain/proposals/api';
 import { checkPayee } from '../../domain/transfers/api';
 import { authScreens } from '../screens/auth/screens';
-import WelcomeScreen from '../screens/auth/WelcomeScreen';
 import ErrorState from '../screens/components/ErrorState';
 import Skeleton from '../screens/components/Skeleton';
 import { useAppSelector } from '../store/hooks';
 import { areaScreens } from './areaScreens';
-import Tabs from './Tabs';
+import { builtOnArrival } from './builtOnArrival';
 
 const answers = readAnswers();
 const canned = endpoint => answers[callName(endpoint)][0].body;
@@ -69,8 +68,8 @@ const PARAMS = {
 };
 
 const SCREENS = {
-  Welcome: () => WelcomeScreen,
-  Tabs: () => Tabs,
+  Welcome: () => import('../screens/auth/WelcomeScreen'),
+  Tabs: () => import('./Tabs'),
   ...authScreens,
   ...areaScreens,
 };
@@ -104,9 +103,13 @@ const OpenCalls = () =>
   ) && <Skeleton />;
 
 const loaded = () =>
-  waitFor(() => expect(screen.UNSAFE_queryAllByType(Skeleton).length).toBe(0), {
-    timeout: 30_000,
-  });
+  waitFor(
+    () => {
+      expect(screen.queryByTestId('still-loading')).toBeNull();
+      expect(screen.UNSAFE_queryAllByType(Skeleton).length).toBe(0);
+    },
+    { timeout: 30_000 },
+  );
 
 // A browser forgives text outside a Text, but a phone does not.
 const strayText = node =>
@@ -126,7 +129,7 @@ test.each(cases)(
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen
             name={name}
-            getComponent={SCREENS[name]}
+            component={builtOnArrival(SCREENS[name])}
             initialParams={params}
           />
         </Stack.Navigator>

@@ -1,7 +1,4 @@
-import LockedScreen from './LockedScreen';
-import SignInCodeScreen from './SignInCodeScreen';
-
 export const authScreens = {
-  SignInCode: () => SignInCodeScreen,
-  Locked: () => LockedScreen,
+  SignInCode: () => import('./SignInCodeScreen'),
+  Locked: () => import('./LockedScreen'),
 };

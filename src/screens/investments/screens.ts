@@ -1,17 +1,9 @@
-import CatalogueScreen from './catalogue/CatalogueScreen';
-import InstrumentScreen from './instrument/InstrumentScreen';
-import OrderFormScreen from './orders/OrderFormScreen';
-import OrderReviewScreen from './orders/OrderReviewScreen';
-import OrderScreen from './orders/OrderScreen';
-import OrdersScreen from './orders/OrdersScreen';
-import PensionFundScreen from './pension/PensionFundScreen';
-
 export const investmentsScreens = {
-  PensionFund: () => PensionFundScreen,
-  Catalogue: () => CatalogueScreen,
-  Instrument: () => InstrumentScreen,
-  OrderForm: () => OrderFormScreen,
-  OrderReview: () => OrderReviewScreen,
-  Order: () => OrderScreen,
-  Orders: () => OrdersScreen,
+  PensionFund: () => import('./pension/PensionFundScreen'),
+  Catalogue: () => import('./catalogue/CatalogueScreen'),
+  Instrument: () => import('./instrument/InstrumentScreen'),
+  OrderForm: () => import('./orders/OrderFormScreen'),
+  OrderReview: () => import('./orders/OrderReviewScreen'),
+  Order: () => import('./orders/OrderScreen'),
+  Orders: () => import('./orders/OrdersScreen'),
 };

@@ -1,9 +1,5 @@
-import AcceptProposalScreen from './AcceptProposalScreen';
-import ProposalScreen from './ProposalScreen';
-import ProposalsScreen from './ProposalsScreen';
-
 export const proposalsScreens = {
-  Proposals: () => ProposalsScreen,
-  Proposal: () => ProposalScreen,
-  AcceptProposal: () => AcceptProposalScreen,
+  Proposals: () => import('./ProposalsScreen'),
+  Proposal: () => import('./ProposalScreen'),
+  AcceptProposal: () => import('./AcceptProposalScreen'),
 };

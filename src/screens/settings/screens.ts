@@ -1,13 +1,7 @@
-import ChangePasswordScreen from './ChangePasswordScreen';
-import EnrolBiometricsScreen from './EnrolBiometricsScreen';
-import EnrolledPhonesScreen from './EnrolledPhonesScreen';
-import ProfileScreen from './ProfileScreen';
-import SettingsScreen from './SettingsScreen';
-
 export const settingsScreens = {
-  Settings: () => SettingsScreen,
-  Profile: () => ProfileScreen,
-  ChangePassword: () => ChangePasswordScreen,
-  EnrolBiometrics: () => EnrolBiometricsScreen,
-  EnrolledPhones: () => EnrolledPhonesScreen,
+  Settings: () => import('./SettingsScreen'),
+  Profile: () => import('./ProfileScreen'),
+  ChangePassword: () => import('./ChangePasswordScreen'),
+  EnrolBiometrics: () => import('./EnrolBiometricsScreen'),
+  EnrolledPhones: () => import('./EnrolledPhonesScreen'),
 };

@@ -1,15 +1,10 @@
 import { signaturesScreens } from '../signatures/screens';
-import ApplicationScreen from './applications/ApplicationScreen';
-import ApplicationsScreen from './applications/ApplicationsScreen';
-import SignApplicationScreen from './applications/SignApplicationScreen';
-import ProductFormScreen from './forms/ProductFormScreen';
-import ProductScreen from './ProductScreen';
 
 export const shopScreens = {
   ...signaturesScreens,
-  Product: () => ProductScreen,
-  ProductForm: () => ProductFormScreen,
-  Applications: () => ApplicationsScreen,
-  Application: () => ApplicationScreen,
-  SignApplication: () => SignApplicationScreen,
+  Product: () => import('./ProductScreen'),
+  ProductForm: () => import('./forms/ProductFormScreen'),
+  Applications: () => import('./applications/ApplicationsScreen'),
+  Application: () => import('./applications/ApplicationScreen'),
+  SignApplication: () => import('./applications/SignApplicationScreen'),
 };

@@ -1,3 +1,1 @@
-import DocumentScreen from './DocumentScreen';
-
-export const signaturesScreens = { Document: () => DocumentScreen };
+export const signaturesScreens = { Document: () => import('./DocumentScreen') };

@@ -8,7 +8,9 @@ import type { FrameProps } from './frameProps';
 /** Band kept above the page, which shows when iOS lets it bounce. */
 const OVERSCROLL = 600;
 
-const Hero = ({ variant, hero, overlap = 40 }: FrameProps) => {
+export const USUAL_OVERLAP = 40;
+
+const Hero = ({ variant, hero, overlap = USUAL_OVERLAP }: FrameProps) => {
   const styles = useStyles();
   const barHeight = useContext(BarHeightContext);
 

@@ -1,9 +1,5 @@
-import OutcomeScreen from './OutcomeScreen';
-import PaymentsScreen from './PaymentsScreen';
-import ReviewScreen from './ReviewScreen';
-
 export const checkoutScreens = {
-  Review: () => ReviewScreen,
-  Outcome: () => OutcomeScreen,
-  Payments: () => PaymentsScreen,
+  Review: () => import('./ReviewScreen'),
+  Outcome: () => import('./OutcomeScreen'),
+  Payments: () => import('./PaymentsScreen'),
 };

@@ -1,3 +1,3 @@
-import QuickRepeatsScreen from './QuickRepeatsScreen';
-
-export const quickRepeatScreens = { QuickRepeats: () => QuickRepeatsScreen };
+export const quickRepeatScreens = {
+  QuickRepeats: () => import('./QuickRepeatsScreen'),
+};

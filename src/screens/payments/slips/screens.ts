@@ -1,4 +1,4 @@
-import ScanScreen from './ScanScreen';
-import SlipScreen from './SlipScreen';
-
-export const slipsScreens = { Scan: () => ScanScreen, Slip: () => SlipScreen };
+export const slipsScreens = {
+  Scan: () => import('./ScanScreen'),
+  Slip: () => import('./SlipScreen'),
+};

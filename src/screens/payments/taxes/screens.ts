@@ -1,7 +1,4 @@
-import F24Screen from './F24Screen';
-import VehicleTaxScreen from './VehicleTaxScreen';
-
 export const taxesScreens = {
-  F24: () => F24Screen,
-  VehicleTax: () => VehicleTaxScreen,
+  F24: () => import('./F24Screen'),
+  VehicleTax: () => import('./VehicleTaxScreen'),
 };

@@ -1,3 +1,1 @@
-import TopUpScreen from './TopUpScreen';
-
-export const topUpsScreens = { TopUp: () => TopUpScreen };
+export const topUpsScreens = { TopUp: () => import('./TopUpScreen') };
