@@ -18,6 +18,16 @@ body,
   scrollbar-width: none;
 }
 
+/*
+ * A phone keeps a covered screen laid out and does not draw it. React Navigation would have a
+ * browser lay it out again on return, and keep drawing the tabs behind the one in front.
+ */
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 .system-dialog {
   box-sizing: border-box;
   width: calc(100% - 24px);

@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import Frame, { useBottomSpace } from './frame/Frame';
@@ -9,6 +9,9 @@ import PullToRefresh, { type OnScroll } from './frame/PullToRefresh';
 import Spinner from './Spinner';
 
 const TYPICAL_ROW_HEIGHT = 72;
+// The list spends more on placing and measuring an item than a row takes to draw.
+const RECYCLED_ROWS_PER_ITEM = 6;
+const DRAWN_AHEAD = 400;
 
 interface Props<Item> extends FrameProps {
   data: readonly Item[];
@@ -40,22 +43,36 @@ const ListScreen = <Item,>({
   const bottomSpace = useBottomSpace();
   const paddingBottom = frame.footer ? space.sm : bottomSpace;
 
-  // A browser gives a covered screen no size, so no number of new rows would ever fill it.
-  const [rowsWhenCovered, setRowsWhenCovered] = useState<readonly Item[]>();
-  const rows = rowsWhenCovered ?? data;
+  const perItem = recycleRows ? RECYCLED_ROWS_PER_ITEM : 1;
+  const items = useMemo(
+    () =>
+      Array.from({ length: Math.ceil(data.length / perItem) }, (_, index) =>
+        data.slice(index * perItem, (index + 1) * perItem),
+      ),
+    [data, perItem],
+  );
 
   const list = (onScroll?: OnScroll) => (
     <LegendList
-      data={rows}
+      data={items}
       extraData={renderItem}
-      keyExtractor={keyExtractor}
+      keyExtractor={([first], index) =>
+        keyExtractor(first as Item, index * perItem)
+      }
       renderItem={({ item, index }) => (
-        <View style={styles.margins}>{renderItem(item, index)}</View>
+        <View style={styles.margins}>
+          {item.map((row, place) => (
+            <Fragment key={place}>
+              {renderItem(row, index * perItem + place)}
+            </Fragment>
+          ))}
+        </View>
       )}
-      estimatedItemSize={TYPICAL_ROW_HEIGHT}
+      estimatedItemSize={TYPICAL_ROW_HEIGHT * perItem}
+      drawDistance={DRAWN_AHEAD}
       recycleItems={recycleRows}
       maintainVisibleContentPosition={false}
-      onEndReached={() => rowsWhenCovered || onEndReached?.()}
+      onEndReached={() => onEndReached?.()}
       onEndReachedThreshold={2}
       onScroll={onScroll}
       keyboardShouldPersistTaps="handled"
@@ -66,7 +83,7 @@ const ListScreen = <Item,>({
           {!!header && (
             <View style={[styles.margins, styles.header]}>{header}</View>
           )}
-          {rows.length === 0 && <View style={styles.margins}>{empty}</View>}
+          {data.length === 0 && <View style={styles.margins}>{empty}</View>}
         </View>
       }
       ListFooterComponent={
@@ -80,18 +97,11 @@ const ListScreen = <Item,>({
 
   return (
     <Frame {...frame}>
-      <View
-        style={styles.list}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setRowsWhenCovered(layout.height > 0 ? undefined : rows)
-        }
-      >
-        {frame.onRefresh ? (
-          <PullToRefresh onRefresh={frame.onRefresh}>{list}</PullToRefresh>
-        ) : (
-          list()
-        )}
-      </View>
+      {frame.onRefresh ? (
+        <PullToRefresh onRefresh={frame.onRefresh}>{list}</PullToRefresh>
+      ) : (
+        list()
+      )}
     </Frame>
   );
 };

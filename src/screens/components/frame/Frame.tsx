@@ -37,7 +37,7 @@ const Frame = ({
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomSpace();
   const hasBar = props.variant !== 'hero';
-  // The bar alone answers the tap, so the screen starts to slide in while the rest is built.
+  // The bar comes first, so that the screen's calls go out while the rest is built.
   const built = useDeferredValue(true, !hasBar || !!props.atOnce);
   const [barHeight, setBarHeight] = useState(
     top + (hasBar ? TOP_BAR_HEIGHT : 0),
@@ -49,9 +49,7 @@ const Frame = ({
       <StatusBar barStyle="light-content" />
       <View
         style={[styles.bar, { paddingTop: top }]}
-        onLayout={({ nativeEvent: { layout } }) => {
-          if (layout.height > 0) setBarHeight(layout.height);
-        }}
+        onLayout={event => setBarHeight(event.nativeEvent.layout.height)}
       >
         <Band centredBelow={hasBar ? undefined : barHeight} />
         {hasBar && <TopBar {...props} />}
