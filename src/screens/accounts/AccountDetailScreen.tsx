@@ -106,7 +106,7 @@ const AccountDetailScreen = ({
               onChangeText={setTyped}
             />
             <FilterChips filter={filter} onChange={change} onClear={clear} />
-            <StaleNotice query={balances.query} />
+            <StaleNotice balances={balances} />
           </>
         }
         recycleRows

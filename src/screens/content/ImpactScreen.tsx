@@ -8,6 +8,7 @@ import { useSignedIn } from '../../hooks/useCustomer';
 import InvestmentsArt from '../../images/InvestmentsArt';
 import { useListAccountsQuery } from '../../store/api/accounts';
 import { useGetLoanBookQuery } from '../../store/api/content';
+import { answerOnly } from '../../store/api/answerOnly';
 import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import ListRow from '../components/ListRow';
@@ -29,8 +30,13 @@ const ImpactScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const signedIn = useSignedIn();
-  const accounts = useListAccountsQuery(undefined, { skip: !signedIn });
-  const lending = useGetLoanBookQuery();
+  const accounts = useListAccountsQuery(undefined, {
+    selectFromResult: answerOnly,
+    skip: !signedIn,
+  });
+  const lending = useGetLoanBookQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
   const projects = useArticles({ kind: 'project' }, PROJECTS_SHOWN);
   const articles = useArticles({ kind: 'article' }, ARTICLES_SHOWN);
   const depositCents = depositCentsOf(accounts.currentData?.items ?? []);

@@ -22,7 +22,8 @@ const HomeScreen = () => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
-  const { query, accounts, offlineText } = useAccounts();
+  const balances = useAccounts();
+  const { query, accounts, offlineText } = balances;
   const [page, setPage] = useState(0);
   const shown = useMemo(
     () => accounts.filter(account => !account.hidden),
@@ -69,7 +70,7 @@ const HomeScreen = () => {
           <AccountPager accounts={shown} current={current} onPage={setPage} />
         )}
       </QueryState>
-      <StaleNotice query={query} />
+      <StaleNotice balances={balances} />
       <HomeSections accounts={shown} current={current} />
     </Screen>
   );

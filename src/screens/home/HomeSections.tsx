@@ -1,5 +1,4 @@
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Account } from '../../../domain/accounts/account';
 import { useAppNavigation } from '../../navigation/routes';
@@ -46,5 +45,4 @@ const HomeSections = ({ accounts, current }: Props) => {
   );
 };
 
-// Any screen that refreshes the accounts redraws Home beneath it, twice.
-export default memo(HomeSections);
+export default HomeSections;

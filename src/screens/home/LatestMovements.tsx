@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Account } from '../../../domain/accounts/account';
 import { useAppNavigation } from '../../navigation/routes';
 import { useListLatestMovementsQuery } from '../../store/api/accounts';
+import { answerOnly } from '../../store/api/answerOnly';
 import MovementRow from '../accounts/MovementRow';
 import NoMovements from '../accounts/NoMovements';
 import QueryState from '../components/QueryState';
@@ -12,9 +13,12 @@ import Section from '../components/Section';
 const LatestMovements = ({ current }: { current?: Account }) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const query = useListLatestMovementsQuery();
+  const query = useListLatestMovementsQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
+  const loading = !query.data && !query.error;
   // With no account to show, the card above has already said why.
-  if (!current && !query.isFetching && !query.data?.items.length) return null;
+  if (!current && !loading && !query.data?.items.length) return null;
 
   return (
     <Section

@@ -10,6 +10,7 @@ import {
   useListPositionsQuery,
 } from '../../store/api/investments';
 import { useListProposalsQuery } from '../../store/api/proposals';
+import { answerOnly } from '../../store/api/answerOnly';
 import Balance from '../components/Balance';
 import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
@@ -32,9 +33,13 @@ const InvestmentsScreen = () => {
   const format = useInvestmentFormat();
   const navigation = useAppNavigation();
   const portfolio = useListPositionsQuery();
-  const pension = useGetPensionFundQuery();
+  const pension = useGetPensionFundQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
   const orders = useOrders();
-  const proposals = useListProposalsQuery();
+  const proposals = useListProposalsQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
   const positions = portfolio.data?.items ?? [];
   const total = totalOf(positions);
   const fetchedAt = portfolio.fulfilledTimeStamp;

@@ -1,8 +1,10 @@
 import { MINUTE_MS } from '../../../domain/calendar/days';
 import { useListProposalsQuery } from '../../store/api/proposals';
+import { answerOnly } from '../../store/api/answerOnly';
 
 export function useNewProposals() {
   const { data } = useListProposalsQuery(undefined, {
+    selectFromResult: answerOnly,
     pollingInterval: MINUTE_MS,
     skipPollingIfUnfocused: true,
   });

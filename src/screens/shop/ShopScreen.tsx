@@ -3,6 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useTranslation } from 'react-i18next';
 import { PRODUCTS } from '../../../domain/products/products';
 import { useGetOffersQuery } from '../../store/api/products';
+import { answerOnly } from '../../store/api/answerOnly';
 import Card from '../components/Card';
 import IconButton from '../components/IconButton';
 import ListRow from '../components/ListRow';
@@ -26,7 +27,7 @@ const SKELETON = PRODUCTS.map(product => (
 const ShopScreen = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const offers = useGetOffersQuery();
+  const offers = useGetOffersQuery(undefined, { selectFromResult: answerOnly });
   const { query, open, decided } = useApplications();
   const showApplications = () => navigation.navigate('Applications');
   const hasApplications = open.length + decided.length > 0;

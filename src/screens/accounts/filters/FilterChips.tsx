@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { memo, useState } from 'react';
+import { memo, startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { MovementFilter } from '../../../../domain/accounts/movementFilter';
@@ -68,7 +68,7 @@ const FilterChips = ({ filter, onChange, onClear }: Props) => {
           onClose={close}
           onApply={part => {
             close();
-            onChange(part);
+            startTransition(() => onChange(part));
           }}
         />
       )}

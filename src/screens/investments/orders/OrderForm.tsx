@@ -8,6 +8,7 @@ import { formatQuantity } from '../../../../domain/investments/quantity';
 import { useErrorText } from '../../../helper/useErrorText';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useListAccountsQuery } from '../../../store/api/accounts';
+import { answerOnly } from '../../../store/api/answerOnly';
 import AccountPicker from '../../accounts/AccountPicker';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -36,7 +37,9 @@ const OrderForm = ({ instrument, side }: Props) => {
   const format = useInvestmentFormat();
   const language = useLanguage();
   const errorText = useErrorText();
-  const accountsQuery = useListAccountsQuery();
+  const accountsQuery = useListAccountsQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
   const {
     form,
     accounts,

@@ -26,6 +26,7 @@ import {
   useCreateOrderMutation,
   useListPositionsQuery,
 } from '../../../store/api/investments';
+import { answerOnly } from '../../../store/api/answerOnly';
 import { usePayableAccounts } from '../../accounts/usePayableAccounts';
 
 interface Values {
@@ -62,9 +63,9 @@ export function useOrderForm(instrument: Instrument, side: OrderSide) {
   const accounts = usePayableAccounts();
   const account =
     accounts.find(({ id }) => id === values.accountId) ?? accounts[0];
-  const position = useListPositionsQuery().data?.items.find(
-    held => held.isin === isin,
-  );
+  const position = useListPositionsQuery(undefined, {
+    selectFromResult: answerOnly,
+  }).data?.items.find(held => held.isin === isin);
   const sellableQuantity = position?.sellableQuantity ?? '0';
   const parsed = parse(values.quantity);
   const estimate = parsed.ok

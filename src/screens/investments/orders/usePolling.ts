@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useOnline } from '../../components/contexts';
 
 const POLL_MS = 1500;
@@ -9,11 +9,12 @@ export function usePolling(
   { refetch }: { refetch(): unknown },
   awaited: boolean,
 ) {
-  const focused = useIsFocused();
-  const polling = useOnline() && focused && awaited;
-  useEffect(() => {
-    if (!polling) return undefined;
-    const timer = setInterval(() => refetch(), POLL_MS);
-    return () => clearInterval(timer);
-  }, [polling, refetch]);
+  const polling = useOnline() && awaited;
+  useFocusEffect(
+    useCallback(() => {
+      if (!polling) return undefined;
+      const timer = setInterval(() => refetch(), POLL_MS);
+      return () => clearInterval(timer);
+    }, [polling, refetch]),
+  );
 }

@@ -5,6 +5,7 @@ import { useErrorText } from '../../../helper/useErrorText';
 import MovementsArt from '../../../images/MovementsArt';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useListAccountsQuery } from '../../../store/api/accounts';
+import { answerOnly } from '../../../store/api/answerOnly';
 import AccountPicker from '../../accounts/AccountPicker';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -36,7 +37,9 @@ const PaymentFormScreen = <Values extends FieldValues>({
   const { t } = useTranslation();
   const errorText = useErrorText();
   const navigation = useAppNavigation();
-  const accountsQuery = useListAccountsQuery();
+  const accountsQuery = useListAccountsQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
   const { account, failure } = payment;
 
   const foot = account && (

@@ -10,6 +10,7 @@ import type { OperationKind } from '../../../../domain/payments/operation';
 import { useErrorText } from '../../../helper/useErrorText';
 import { useFormat } from '../../../helper/useFormat';
 import { useGetLimitsQuery } from '../../../store/api/payments';
+import { answerOnly } from '../../../store/api/answerOnly';
 
 interface Payment {
   kind: OperationKind;
@@ -28,7 +29,9 @@ export function usePaymentLimits({
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
-  const { data: limits } = useGetLimitsQuery();
+  const { data: limits } = useGetLimitsQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
   const today = limits?.today ?? romeDay(new Date());
   // A draft's date may have gone by.
   const laterDate =

@@ -6,6 +6,7 @@ import {
 } from '../../../../domain/collections/comingUp';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useListUpcomingPaymentsQuery } from '../../../store/api/collections';
+import { answerOnly } from '../../../store/api/answerOnly';
 import Amount from '../../components/Amount';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
@@ -15,7 +16,9 @@ const ComingUpCard = ({ onlyWhenNear }: { onlyWhenNear?: boolean }) => {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const summarise = useUpcomingSummary();
-  const { data } = useListUpcomingPaymentsQuery();
+  const { data } = useListUpcomingPaymentsQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
   const payments =
     data && onlyWhenNear
       ? nearPayments(data.items, data.today)

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import type { QuickRepeat } from '../../../../domain/quickRepeat/quickRepeat';
 import { useAppNavigation } from '../../../navigation/routes';
 import { useListQuickRepeatsQuery } from '../../../store/api/quickRepeat';
+import { answerOnly } from '../../../store/api/answerOnly';
 import { makeStyles, space } from '../../../theme';
 import Amount from '../../components/Amount';
 import Card from '../../components/Card';
@@ -21,7 +22,9 @@ const QuickRepeatStrip = () => {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const openForm = useOpenForm();
-  const { data, error } = useListQuickRepeatsQuery();
+  const { data, error } = useListQuickRepeatsQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
   // Home already says why the bank cannot be reached.
   if (!data && error) return null;
 

@@ -3,6 +3,7 @@ import { compactCode } from '../../../../domain/text';
 import { CUTS_CENTS } from '../../../../domain/topUps/topUp';
 import { useFormat } from '../../../helper/useFormat';
 import type { ScreenProps } from '../../../navigation/routes';
+import { answerOnly } from '../../../store/api/answerOnly';
 import { useListOperatorsQuery } from '../../../store/api/topUps';
 import Card from '../../components/Card';
 import ChoiceGrid from '../../components/ChoiceGrid';
@@ -20,7 +21,9 @@ const HAS_COUNTRY_CODE = /^(?:\+|00)/;
 const TopUpScreen = ({ route }: ScreenProps<'TopUp'>) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const operators = useListOperatorsQuery();
+  const operators = useListOperatorsQuery(undefined, {
+    selectFromResult: answerOnly,
+  });
   const topUp = useTopUpForm(route.params.prefill);
   const { payment, values, phone, recent } = topUp;
   const { control, formState } = payment.form;

@@ -8,6 +8,7 @@ import {
   topUpPayloadSchema,
   type TopUpPayload,
 } from '../../../../domain/topUps/topUp';
+import { answerOnly } from '../../../store/api/answerOnly';
 import { useListRecentNumbersQuery } from '../../../store/api/topUps';
 import type { Prefill } from '../checkout/params';
 import { usePaymentForm } from '../checkout/usePaymentForm';
@@ -23,7 +24,9 @@ function phoneIn(typed: string) {
 }
 
 export function useTopUpForm(prefill: Prefill | undefined) {
-  const recents = useListRecentNumbersQuery().data?.items ?? [];
+  const recents =
+    useListRecentNumbersQuery(undefined, { selectFromResult: answerOnly }).data
+      ?.items ?? [];
   const payment = usePaymentForm({
     name: 'topUp',
     schema,

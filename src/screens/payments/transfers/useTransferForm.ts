@@ -7,6 +7,7 @@ import { findInstantLimitBreach } from '../../../../domain/transfers/instantLimi
 import { transferPayloadSchema } from '../../../../domain/transfers/transfer';
 import { useErrorText } from '../../../helper/useErrorText';
 import type { ScreenProps } from '../../../navigation/routes';
+import { answerOnly } from '../../../store/api/answerOnly';
 import {
   useCheckPayeeMutation,
   useGetInstantLimitsQuery,
@@ -35,6 +36,7 @@ export function useTransferForm({
   const [checkPayee] = useCheckPayeeMutation();
   const instant = kind === 'instantTransfer';
   const { currentData: standing } = useGetInstantLimitsQuery(undefined, {
+    selectFromResult: answerOnly,
     skip: !instant,
   });
 
