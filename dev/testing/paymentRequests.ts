@@ -1,5 +1,3 @@
-import { addDays, romeDay } from '../../domain/calendar/days';
-import { presentRibaBill } from '../../domain/collections/backoffice';
 import type { OperationRequest } from '../../domain/payments/api';
 import type { OperationKind } from '../../domain/payments/operation';
 import { withCheckDigits } from '../../domain/slips/slipCodes';
@@ -7,6 +5,7 @@ import type { Clock } from '../../server/clock';
 import type { HttpClient } from '../httpClient';
 import { TOWN } from '../simulator/sampleNotices';
 import { transferRequest } from '../transferRequest';
+import { presentBill } from './bills';
 import { newPayee } from './newPayee';
 import { topUpRequest } from './topUps';
 
@@ -99,17 +98,7 @@ export async function paymentRequest(
         ],
       });
     case 'riba': {
-      const bill = await scene.backoffice.call(presentRibaBill, {
-        body: {
-          accountId,
-          amountCents,
-          number: String(++serial).padStart(10, '0'),
-          creditor: 'Vivaio Zanon',
-          creditorTaxCode: '04118270281',
-          description: 'Fattura 31',
-          dueDate: addDays(romeDay(scene.clock.now()), 3),
-        },
-      });
+      const bill = await presentBill(scene, { accountId }, { amountCents });
       return of({ billId: bill.id });
     }
   }
