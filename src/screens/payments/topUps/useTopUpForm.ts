@@ -16,7 +16,6 @@ import { usePaymentForm } from '../checkout/usePaymentForm';
 const schema = topUpPayloadSchema.shape({
   cutCents: number().required().oneOf(CUTS_CENTS, 'cutNotOffered'),
 });
-const CHECKED = { shouldValidate: true };
 
 function phoneIn(typed: string) {
   const parsed = parseMobileNumber(typed);
@@ -46,9 +45,12 @@ export function useTopUpForm(prefill: Prefill | undefined) {
   const values = form.watch();
   const phone = phoneIn(values.phone);
   const recent = recents.find(each => each.phone === phone);
-  const chooseOperator = (id: string) => form.setValue('operator', id, CHECKED);
+  // A choice is never wrong, so it is checked only to clear the error for having made none.
+  const { errors } = form.formState;
+  const chooseOperator = (id: string) =>
+    form.setValue('operator', id, { shouldValidate: !!errors.operator });
   const chooseCut = (cents: number) =>
-    form.setValue('cutCents', cents, CHECKED);
+    form.setValue('cutCents', cents, { shouldValidate: !!errors.cutCents });
 
   // Numbers are portable, so only its own last top-up tells a number's operator.
   function recallFor(next: string | undefined) {
@@ -63,7 +65,7 @@ export function useTopUpForm(prefill: Prefill | undefined) {
   }
 
   function chooseNumber(next: string) {
-    form.setValue('phone', formatMobileNumber(next), CHECKED);
+    form.setValue('phone', formatMobileNumber(next), { shouldValidate: true });
     recallFor(next);
   }
 
