@@ -11,6 +11,8 @@ body,
 #root {
   display: flex;
   flex-direction: column;
+  /* As on a phone, only text marked selectable can be selected. */
+  user-select: none;
 }
 
 /* A phone's scroll bars take no room. */
