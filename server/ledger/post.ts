@@ -1,7 +1,7 @@
 import type { Category } from '../../domain/accounts/categories';
 import { romeDay, type Day } from '../../domain/calendar/days';
 import { foldText } from '../../domain/text';
-import { bindingTo } from '../database/bind';
+import { bindingTo, type Bind } from '../database/bind';
 import type { Queries } from '../database/database';
 
 /** The bank's side of a posting. */
@@ -55,19 +55,20 @@ export const searchTextOf = (
     .slice(0, MAX_SEARCH_CHARACTERS)
     .toWellFormed();
 
-const columnsOf = (leg: Leg) =>
-  'accountId' in leg
-    ? [
-        leg.amountCents,
-        null,
-        leg.accountId,
-        leg.description,
-        leg.counterparty,
-        leg.category,
-        leg.operationId,
-        searchTextOf(leg),
-      ]
-    : [leg.amountCents, leg.bankAccount, null, null, null, null, null, null];
+function columnsOf(leg: Leg, bind: Bind) {
+  if ('bankAccount' in leg)
+    return `${bind(leg.bankAccount)}, null, null, null, null, null, null`;
+  const { accountId, description, counterparty, category, operationId } = leg;
+  const movement = [
+    accountId,
+    description,
+    counterparty,
+    category,
+    operationId,
+    searchTextOf(leg),
+  ];
+  return `null, ${movement.map(bind).join()}`;
+}
 
 const totalIn = (rows: string) =>
   `(select coalesce(sum(amount_cents), 0) from ${rows} where account_id = accounts.id)`;
@@ -80,7 +81,7 @@ function statementFor(posting: Posting, legs: Leg[], accountIds: string[]) {
   const bind = bindingTo(values);
   const rows = legs.map(
     (leg, index) =>
-      `($1, $2, $3, $4, ${index}, ${columnsOf(leg).map(bind).join()})`,
+      `($1, $2, $3, $4, ${index}, ${bind(leg.amountCents)}, ${columnsOf(leg, bind)})`,
   );
   const accounts = accountIds.map(bind).join() || 'null';
   const freed =
