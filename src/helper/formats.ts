@@ -1,9 +1,15 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { it } from 'date-fns/locale/it';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
-import { daysBetween, formatInRome, romeDay } from '../../domain/calendar/days';
+import {
+  daysBetween,
+  formatInRome,
+  HOUR_MS,
+  romeDay,
+} from '../../domain/calendar/days';
 import type { Language } from '../../domain/language';
 import {
   formatDecimal,
@@ -28,7 +34,11 @@ export type DayStyle = keyof typeof DAY_PATTERNS;
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
 
-export const today = () => romeDay(new Date());
+// Time zones are slow to consult, and Rome's day changes only on the hour.
+const dayAtHour = lruMemoize((hour: number) =>
+  romeDay(new Date(hour * HOUR_MS)),
+);
+export const today = () => dayAtHour(Math.floor(Date.now() / HOUR_MS));
 
 const dayOf = (dayOrMoment: string) =>
   dayOrMoment.includes('T') ? romeDay(new Date(dayOrMoment)) : dayOrMoment;
