@@ -4,7 +4,7 @@ import { lookUpNotice } from '../../../domain/slips/api';
 import { lookUpVehicleTax } from '../../../domain/taxes/api';
 import { newBill, newMandate, presentBill, signMandate } from '../bills';
 import { paymentRequest } from '../paymentRequests';
-import { byId, idOf, newNumber, sample, todayOf, type Scene } from './sample';
+import { byId, idOf, sample, todayOf, type Scene } from './sample';
 
 const registered = (scene: Scene) => signMandate(scene, scene.customer);
 
