@@ -6,6 +6,421 @@ info:
   description: Money is integer cents. An operation's payload follows the schema
     named after its kind.
 paths:
+  /v1/operations:
+    post:
+      summary: Prepare a payment for authorisation
+      tags:
+        - customer
+      security:
+        - customer: []
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                accountId:
+                  type: string
+                  pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+                kind:
+                  type: string
+                  enum:
+                    - transfer
+                    - instantTransfer
+                    - f24
+                    - topUp
+                    - vehicleTax
+                    - postalSlip
+                    - arrowSlip
+                    - mav
+                    - rav
+                    - cbill
+                    - riba
+                amountCents:
+                  type: integer
+                  maximum: 99999999999
+                  minimum: 1
+                payload: {}
+                executionDate:
+                  type: string
+                  format: date
+                payeeCheckId:
+                  type: string
+                  pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+                warningAcknowledged:
+                  type: boolean
+              required:
+                - accountId
+                - kind
+                - amountCents
+                - payload
+      responses:
+        "201":
+          description: Done
+          content:
+            application/json:
+              schema: &a1
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+                  accountId:
+                    type: string
+                    pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+                  kind:
+                    type: string
+                    enum:
+                      - transfer
+                      - instantTransfer
+                      - f24
+                      - topUp
+                      - vehicleTax
+                      - postalSlip
+                      - arrowSlip
+                      - mav
+                      - rav
+                      - cbill
+                      - riba
+                  payload: {}
+                  details: {}
+                  payee:
+                    type: string
+                  description:
+                    type: string
+                  amountCents:
+                    type: integer
+                    minimum: -99999999999
+                    maximum: 99999999999
+                  feeCents:
+                    type: integer
+                    minimum: -99999999999
+                    maximum: 99999999999
+                  executionDate:
+                    type: string
+                    format: date
+                  status:
+                    type: string
+                    enum:
+                      - awaitingAuth
+                      - pending
+                      - executed
+                      - rejected
+                      - failed
+                  funds:
+                    type: string
+                    enum:
+                      - untouched
+                      - held
+                      - released
+                      - booked
+                  reason:
+                    type:
+                      - string
+                      - "null"
+                  reference:
+                    type: string
+                  providerReference:
+                    type:
+                      - string
+                      - "null"
+                  vopResult:
+                    type:
+                      - string
+                      - "null"
+                    enum:
+                      - match
+                      - closeMatch
+                      - noMatch
+                      - unavailable
+                      - null
+                  vopSuggestedName:
+                    type:
+                      - string
+                      - "null"
+                  warningAcknowledged:
+                    type: boolean
+                  similarPaymentAt:
+                    type:
+                      - string
+                      - "null"
+                    format: date-time
+                  createdAt:
+                    type: string
+                    format: date-time
+                  authorisedAt:
+                    type:
+                      - string
+                      - "null"
+                    format: date-time
+                  settledAt:
+                    type:
+                      - string
+                      - "null"
+                    format: date-time
+                  returnedAt:
+                    type:
+                      - string
+                      - "null"
+                    format: date-time
+                  returnReason:
+                    type:
+                      - string
+                      - "null"
+                required:
+                  - id
+                  - accountId
+                  - kind
+                  - payload
+                  - details
+                  - payee
+                  - description
+                  - amountCents
+                  - feeCents
+                  - executionDate
+                  - status
+                  - funds
+                  - reason
+                  - reference
+                  - providerReference
+                  - vopResult
+                  - vopSuggestedName
+                  - warningAcknowledged
+                  - similarPaymentAt
+                  - createdAt
+                  - authorisedAt
+                  - settledAt
+                  - returnedAt
+                  - returnReason
+        default:
+          $ref: "#/components/responses/Problem"
+    get:
+      summary: "List authorised payments: the scheduled group by its day, any other
+        newest first"
+      tags:
+        - customer
+      security:
+        - customer: []
+      parameters:
+        - name: cursor
+          in: query
+          required: false
+          schema:
+            type: string
+            pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+        - name: limit
+          in: query
+          required: false
+          schema:
+            type: integer
+            minimum: 1
+            maximum: 200
+        - name: group
+          in: query
+          required: false
+          schema:
+            type: string
+            enum:
+              - scheduled
+              - pending
+              - past
+      responses:
+        "200":
+          description: Done
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items: *a1
+                  nextCursor:
+                    type: string
+                required:
+                  - items
+        default:
+          $ref: "#/components/responses/Problem"
+  /v1/operations/{id}:
+    get:
+      summary: Read a payment and its status
+      tags:
+        - customer
+      security:
+        - customer: []
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+      responses:
+        "200":
+          description: Done
+          content:
+            application/json:
+              schema: *a1
+        default:
+          $ref: "#/components/responses/Problem"
+  /v1/operations/{id}/challenge:
+    post:
+      summary: Ask for a code, or a text to sign, bound to this payment
+      tags:
+        - customer
+      security:
+        - customer: []
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: &a18
+              type: object
+              properties:
+                method:
+                  type: string
+                  enum:
+                    - code
+                    - biometric
+              required:
+                - method
+      responses:
+        "200":
+          description: Done
+          content:
+            application/json:
+              schema: &a6
+                type: object
+                properties:
+                  challengeId:
+                    type: string
+                    pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+                  expiresAt:
+                    type: string
+                    format: date-time
+                  phoneEnding:
+                    type: string
+                  textToSign:
+                    type: string
+                required:
+                  - challengeId
+                  - expiresAt
+        default:
+          $ref: "#/components/responses/Problem"
+  /v1/operations/{id}/authorise:
+    post:
+      summary: Authorise a payment, holding its money
+      tags:
+        - customer
+      security:
+        - customer: []
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: &a5
+              type: object
+              properties:
+                challengeId:
+                  type: string
+                  pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+                signature:
+                  type: string
+                  maxLength: 1024
+                code:
+                  type: string
+                  pattern: ^\d{6}$
+              required:
+                - challengeId
+      responses:
+        "200":
+          description: Done
+          content:
+            application/json:
+              schema: *a1
+        default:
+          $ref: "#/components/responses/Problem"
+  /v1/operations/{id}/cancel:
+    post:
+      summary: Cancel a payment that is scheduled or not yet authorised
+      tags:
+        - customer
+      security:
+        - customer: []
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+      responses:
+        "200":
+          description: Done
+          content:
+            application/json:
+              schema: *a1
+        default:
+          $ref: "#/components/responses/Problem"
+  /v1/limits:
+    get:
+      summary: Read the bank's caps and what remains today
+      tags:
+        - customer
+      security:
+        - customer: []
+      responses:
+        "200":
+          description: Done
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  today:
+                    type: string
+                    format: date
+                  transferCapCents:
+                    type: integer
+                    minimum: -99999999999
+                    maximum: 99999999999
+                  dailyCapCents:
+                    type: integer
+                    minimum: -99999999999
+                    maximum: 99999999999
+                  spentTodayCents:
+                    type: integer
+                    minimum: -99999999999
+                    maximum: 99999999999
+                  remainingTodayCents:
+                    type: integer
+                    minimum: -99999999999
+                    maximum: 99999999999
+                required:
+                  - today
+                  - transferCapCents
+                  - dailyCapCents
+                  - spentTodayCents
+                  - remainingTodayCents
+        default:
+          $ref: "#/components/responses/Problem"
   /v1/accounts:
     get:
       summary: List the customer's accounts, hidden ones included
@@ -23,7 +438,7 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: &a1
+                    items: &a2
                       type: object
                       properties:
                         id:
@@ -133,7 +548,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a1
+              schema: *a2
         default:
           $ref: "#/components/responses/Problem"
   /v1/accounts/{id}/movements:
@@ -241,12 +656,12 @@ paths:
           description: Done
           content:
             application/json:
-              schema: &a2
+              schema: &a3
                 type: object
                 properties:
                   items:
                     type: array
-                    items: &a3
+                    items: &a4
                       type: object
                       properties:
                         id:
@@ -328,7 +743,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a2
+              schema: *a3
         default:
           $ref: "#/components/responses/Problem"
   /v1/accounts/{id}/movements/{movementId}:
@@ -834,7 +1249,423 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a3
+              schema: *a4
+        default:
+          $ref: "#/components/responses/Problem"
+  /v1/payee-checks:
+    post:
+      summary: Ask the payee's bank whether a name matches an IBAN
+      tags:
+        - customer
+      security:
+        - customer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                name:
+                  type: string
+                  maxLength: 140
+                iban:
+                  type: string
+              required:
+                - name
+                - iban
+      responses:
+        "201":
+          description: Done
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+                  result:
+                    type: string
+                    enum:
+                      - match
+                      - closeMatch
+                      - noMatch
+                      - unavailable
+                  suggestedName:
+                    type: string
+                  instantReachable:
+                    type: boolean
+                  bankName:
+                    type: string
+                required:
+                  - id
+                  - result
+                  - instantReachable
+        default:
+          $ref: "#/components/responses/Problem"
+  /v1/recent-payees:
+    get:
+      summary: List the payees of the latest transfers
+      tags:
+        - customer
+      security:
+        - customer: []
+      responses:
+        "200":
+          description: Done
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      properties:
+                        name:
+                          type: string
+                        iban:
+                          type: string
+                        lastPaidAt:
+                          type: string
+                          format: date-time
+                      required:
+                        - name
+                        - iban
+                        - lastPaidAt
+                  nextCursor:
+                    type: string
+                required:
+                  - items
+        default:
+          $ref: "#/components/responses/Problem"
+  /v1/instant-limits:
+    get:
+      summary: Read the customer's own limits on instant transfers
+      tags:
+        - customer
+      security:
+        - customer: []
+      responses:
+        "200":
+          description: Done
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  perPaymentCents:
+                    type:
+                      - "null"
+                      - integer
+                    minimum: 1
+                    maximum: 1500000
+                  perDayCents:
+                    type:
+                      - "null"
+                      - integer
+                    minimum: 1
+                    maximum: 3000000
+                  sentTodayCents:
+                    type: integer
+                    minimum: -99999999999
+                    maximum: 99999999999
+                  unansweredId:
+                    type:
+                      - string
+                      - "null"
+                    pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+                required:
+                  - perPaymentCents
+                  - perDayCents
+                  - sentTodayCents
+                  - unansweredId
+        default:
+          $ref: "#/components/responses/Problem"
+    put:
+      summary: Set the limits; raising either needs a proof
+      tags:
+        - customer
+      security:
+        - customer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                perPaymentCents:
+                  type:
+                    - "null"
+                    - integer
+                  minimum: 1
+                  maximum: 1500000
+                perDayCents:
+                  type:
+                    - "null"
+                    - integer
+                  minimum: 1
+                  maximum: 3000000
+                proof: *a5
+              required:
+                - perPaymentCents
+                - perDayCents
+      responses:
+        "204":
+          description: Done
+        default:
+          $ref: "#/components/responses/Problem"
+  /v1/instant-limits/challenge:
+    post:
+      summary: Ask for a code, or a text to sign, bound to higher limits
+      tags:
+        - customer
+      security:
+        - customer: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                method:
+                  type: string
+                  enum:
+                    - code
+                    - biometric
+                perPaymentCents:
+                  type:
+                    - "null"
+                    - integer
+                  minimum: 1
+                  maximum: 1500000
+                perDayCents:
+                  type:
+                    - "null"
+                    - integer
+                  minimum: 1
+                  maximum: 3000000
+              required:
+                - method
+                - perPaymentCents
+                - perDayCents
+      responses:
+        "200":
+          description: Done
+          content:
+            application/json:
+              schema: *a6
+        default:
+          $ref: "#/components/responses/Problem"
+  /backoffice/v1/transfer-returns:
+    post:
+      summary: Credit a transfer that the payee's bank sent back
+      tags:
+        - backoffice
+      security:
+        - backoffice: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                reference:
+                  type: string
+                  maxLength: 35
+                reason:
+                  type: string
+                  maxLength: 4
+                  pattern: ^[A-Z\d]{4}$
+              required:
+                - reference
+                - reason
+      responses:
+        "200":
+          description: Done
+          content:
+            application/json:
+              schema: &a15
+                type: object
+                properties:
+                  id:
+                    type: string
+                    pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
+                required:
+                  - id
+        default:
+          $ref: "#/components/responses/Problem"
+  /sepa/v1/transfers:
+    post:
+      summary: Take a pacs.008, and answer with a pacs.002
+      tags:
+        - network
+      security:
+        - network: []
+      requestBody:
+        required: true
+        content:
+          application/xml: {}
+      responses:
+        "200":
+          description: Done
+          content:
+            application/xml: {}
+        default:
+          $ref: "#/components/responses/Problem"
+  /sepa/v1/status-requests:
+    post:
+      summary: Take a pacs.028, and answer with a pacs.002
+      tags:
+        - network
+      security:
+        - network: []
+      requestBody:
+        required: true
+        content:
+          application/xml: {}
+      responses:
+        "200":
+          description: Done
+          content:
+            application/xml: {}
+        default:
+          $ref: "#/components/responses/Problem"
+  /sepa/v1/status-reports:
+    post:
+      summary: Take a late pacs.002 about a transfer that this bank sent
+      tags:
+        - network
+      security:
+        - network: []
+      requestBody:
+        required: true
+        content:
+          application/xml: {}
+      responses:
+        "204":
+          description: Done
+        default:
+          $ref: "#/components/responses/Problem"
+  /vop/v1/payee-verifications:
+    post:
+      summary: Answer another bank's Verification of Payee
+      tags:
+        - network
+      security:
+        - network: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                party:
+                  type: object
+                  properties:
+                    name:
+                      type: string
+                      maxLength: 140
+                      pattern: ^\S
+                    identification:
+                      type: object
+                      properties:
+                        organisationId:
+                          type: object
+                          properties:
+                            lei:
+                              type: string
+                              pattern: ^[A-Z\d]{18}\d\d$
+                            anyBIC:
+                              type: string
+                              pattern: ^[A-Z\d]{4}[A-Z]{2}[A-Z\d]{2}(?:[A-Z\d]{3})?$
+                            others:
+                              type: array
+                              items:
+                                type: object
+                                properties:
+                                  identification:
+                                    type: string
+                                    maxLength: 256
+                                  schemeNameCode:
+                                    type: string
+                                    maxLength: 4
+                                  schemeNameProprietary:
+                                    type: string
+                                    maxLength: 35
+                                  issuer:
+                                    type: string
+                                    maxLength: 35
+                                required:
+                                  - identification
+                              maxItems: 1
+                              minItems: 1
+                      required:
+                        - organisationId
+                partyAccount:
+                  type: object
+                  properties:
+                    iban:
+                      type: string
+                      pattern: ^[A-Z\d]+$
+                  required:
+                    - iban
+                partyAgent: &a7
+                  type: object
+                  properties:
+                    financialInstitutionId:
+                      type: object
+                      properties:
+                        bicfi:
+                          type: string
+                          pattern: ^[A-Z\d]{4}[A-Z]{2}[A-Z\d]{2}(?:[A-Z\d]{3})?$
+                      required:
+                        - bicfi
+                  required:
+                    - financialInstitutionId
+                requestingAgent: *a7
+                unstructuredRemittanceInformation:
+                  type: array
+                  items:
+                    type: string
+                    maxLength: 140
+                  maxItems: 1
+                  minItems: 1
+              required:
+                - party
+                - partyAccount
+                - partyAgent
+                - requestingAgent
+      responses:
+        "200":
+          description: Done
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  partyNameMatch:
+                    type: string
+                    enum:
+                      - MTCH
+                      - CMTC
+                      - NMTC
+                      - NOAP
+                  partyIdMatch:
+                    type: string
+                    enum:
+                      - MTCH
+                      - NMTC
+                      - NOAP
+                  matchedName:
+                    type: string
+                    maxLength: 140
         default:
           $ref: "#/components/responses/Problem"
   /v1/auth/sign-in:
@@ -869,22 +1700,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: &a4
-                type: object
-                properties:
-                  challengeId:
-                    type: string
-                    pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-                  expiresAt:
-                    type: string
-                    format: date-time
-                  phoneEnding:
-                    type: string
-                  textToSign:
-                    type: string
-                required:
-                  - challengeId
-                  - expiresAt
+              schema: *a6
         default:
           $ref: "#/components/responses/Problem"
   /v1/auth/resend:
@@ -915,7 +1731,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a4
+              schema: *a6
         default:
           $ref: "#/components/responses/Problem"
   /v1/auth/verify:
@@ -953,7 +1769,7 @@ paths:
                   expiresAt:
                     type: string
                     format: date-time
-                  customer: &a12
+                  customer: &a14
                     type: object
                     properties:
                       id:
@@ -1043,244 +1859,6 @@ paths:
           description: Done
         default:
           $ref: "#/components/responses/Problem"
-  /v1/operations:
-    get:
-      summary: "List authorised payments: the scheduled group by its day, any other
-        newest first"
-      tags:
-        - customer
-      security:
-        - customer: []
-      parameters:
-        - name: cursor
-          in: query
-          required: false
-          schema:
-            type: string
-            pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-        - name: limit
-          in: query
-          required: false
-          schema:
-            type: integer
-            minimum: 1
-            maximum: 200
-        - name: group
-          in: query
-          required: false
-          schema:
-            type: string
-            enum:
-              - scheduled
-              - pending
-              - past
-      responses:
-        "200":
-          description: Done
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  items:
-                    type: array
-                    items: &a5
-                      type: object
-                      properties:
-                        id:
-                          type: string
-                          pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-                        accountId:
-                          type: string
-                          pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-                        kind:
-                          type: string
-                          enum:
-                            - transfer
-                            - instantTransfer
-                            - f24
-                            - topUp
-                            - vehicleTax
-                            - postalSlip
-                            - arrowSlip
-                            - mav
-                            - rav
-                            - cbill
-                            - riba
-                        payload: {}
-                        details: {}
-                        payee:
-                          type: string
-                        description:
-                          type: string
-                        amountCents:
-                          type: integer
-                          minimum: -99999999999
-                          maximum: 99999999999
-                        feeCents:
-                          type: integer
-                          minimum: -99999999999
-                          maximum: 99999999999
-                        executionDate:
-                          type: string
-                          format: date
-                        status:
-                          type: string
-                          enum:
-                            - awaitingAuth
-                            - pending
-                            - executed
-                            - rejected
-                            - failed
-                        funds:
-                          type: string
-                          enum:
-                            - untouched
-                            - held
-                            - released
-                            - booked
-                        reason:
-                          type:
-                            - string
-                            - "null"
-                        reference:
-                          type: string
-                        providerReference:
-                          type:
-                            - string
-                            - "null"
-                        vopResult:
-                          type:
-                            - string
-                            - "null"
-                          enum:
-                            - match
-                            - closeMatch
-                            - noMatch
-                            - unavailable
-                            - null
-                        vopSuggestedName:
-                          type:
-                            - string
-                            - "null"
-                        warningAcknowledged:
-                          type: boolean
-                        similarPaymentAt:
-                          type:
-                            - string
-                            - "null"
-                          format: date-time
-                        createdAt:
-                          type: string
-                          format: date-time
-                        authorisedAt:
-                          type:
-                            - string
-                            - "null"
-                          format: date-time
-                        settledAt:
-                          type:
-                            - string
-                            - "null"
-                          format: date-time
-                        returnedAt:
-                          type:
-                            - string
-                            - "null"
-                          format: date-time
-                        returnReason:
-                          type:
-                            - string
-                            - "null"
-                      required:
-                        - id
-                        - accountId
-                        - kind
-                        - payload
-                        - details
-                        - payee
-                        - description
-                        - amountCents
-                        - feeCents
-                        - executionDate
-                        - status
-                        - funds
-                        - reason
-                        - reference
-                        - providerReference
-                        - vopResult
-                        - vopSuggestedName
-                        - warningAcknowledged
-                        - similarPaymentAt
-                        - createdAt
-                        - authorisedAt
-                        - settledAt
-                        - returnedAt
-                        - returnReason
-                  nextCursor:
-                    type: string
-                required:
-                  - items
-        default:
-          $ref: "#/components/responses/Problem"
-    post:
-      summary: Prepare a payment for authorisation
-      tags:
-        - customer
-      security:
-        - customer: []
-      parameters:
-        - $ref: "#/components/parameters/IdempotencyKey"
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              properties:
-                accountId:
-                  type: string
-                  pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-                kind:
-                  type: string
-                  enum:
-                    - transfer
-                    - instantTransfer
-                    - f24
-                    - topUp
-                    - vehicleTax
-                    - postalSlip
-                    - arrowSlip
-                    - mav
-                    - rav
-                    - cbill
-                    - riba
-                amountCents:
-                  type: integer
-                  maximum: 99999999999
-                  minimum: 1
-                payload: {}
-                executionDate:
-                  type: string
-                  format: date
-                payeeCheckId:
-                  type: string
-                  pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-                warningAcknowledged:
-                  type: boolean
-              required:
-                - accountId
-                - kind
-                - amountCents
-                - payload
-      responses:
-        "201":
-          description: Done
-          content:
-            application/json:
-              schema: *a5
-        default:
-          $ref: "#/components/responses/Problem"
   /v1/operations/{id}/receipt:
     get:
       summary: Get a payment's receipt, by default in the customer's language
@@ -1327,7 +1905,7 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: &a6
+                    items: &a8
                       type: object
                       properties:
                         id:
@@ -1402,7 +1980,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a6
+              schema: *a8
         default:
           $ref: "#/components/responses/Problem"
   /backoffice/v1/riba-bills:
@@ -1453,7 +2031,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a6
+              schema: *a8
         default:
           $ref: "#/components/responses/Problem"
   /backoffice/v1/riba-bills/{id}:
@@ -1476,7 +2054,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a6
+              schema: *a8
         default:
           $ref: "#/components/responses/Problem"
   /v1/mandates:
@@ -1496,7 +2074,7 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: &a7
+                    items: &a9
                       type: object
                       properties:
                         id:
@@ -1633,7 +2211,7 @@ paths:
                     format: date-time
                   debits:
                     type: array
-                    items: &a8
+                    items: &a10
                       type: object
                       properties:
                         id:
@@ -1694,7 +2272,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a7
+              schema: *a9
         default:
           $ref: "#/components/responses/Problem"
   /backoffice/v1/mandates:
@@ -1759,7 +2337,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a7
+              schema: *a9
         default:
           $ref: "#/components/responses/Problem"
   /backoffice/v1/mandates/{id}/debits:
@@ -1802,7 +2380,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a8
+              schema: *a10
         default:
           $ref: "#/components/responses/Problem"
   /v1/upcoming-payments:
@@ -1899,7 +2477,7 @@ paths:
                         format: date
                       sectors:
                         type: array
-                        items: &a9
+                        items: &a11
                           type: object
                           properties:
                             sector:
@@ -1950,7 +2528,7 @@ paths:
                   format: date
                 sectors:
                   type: array
-                  items: *a9
+                  items: *a11
                   maxItems: 6
                   minItems: 6
               required:
@@ -2055,7 +2633,7 @@ paths:
                         publishedAt:
                           type: string
                           format: date-time
-                        project: &a10
+                        project: &a12
                           type:
                             - object
                             - "null"
@@ -2142,7 +2720,7 @@ paths:
                   required:
                     - it
                     - en
-                summary: &a11
+                summary: &a13
                   type: object
                   properties:
                     it:
@@ -2176,7 +2754,7 @@ paths:
                     - internationalCooperation
                     - environment
                     - ethicalFinance
-                project: *a10
+                project: *a12
                 imageBase64:
                   type: string
                   maxLength: 2000000
@@ -2584,7 +3162,7 @@ paths:
                   enum:
                     - info
                     - warning
-                text: *a11
+                text: *a13
                 startsAt:
                   type: string
                   format: date-time
@@ -2630,7 +3208,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a12
+              schema: *a14
         default:
           $ref: "#/components/responses/Problem"
   /backoffice/v1/customers:
@@ -2682,14 +3260,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: &a38
-                type: object
-                properties:
-                  id:
-                    type: string
-                    pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-                required:
-                  - id
+              schema: *a15
         default:
           $ref: "#/components/responses/Problem"
   /v1/instruments:
@@ -2709,7 +3280,7 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: &a13
+                    items: &a16
                       type: object
                       properties:
                         instrumentType:
@@ -2722,7 +3293,7 @@ paths:
                         name:
                           type: string
                           maxLength: 70
-                        description: &a15
+                        description: &a19
                           type: object
                           properties:
                             it:
@@ -2740,7 +3311,7 @@ paths:
                           maximum: 7
                         tradable:
                           type: boolean
-                        bond: &a16
+                        bond: &a20
                           type:
                             - object
                             - "null"
@@ -2804,7 +3375,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a13
+              schema: *a16
         default:
           $ref: "#/components/responses/Problem"
   /v1/instruments/{isin}/prices:
@@ -2842,7 +3413,7 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: &a17
+                    items: &a21
                       type: object
                       properties:
                         day:
@@ -2976,7 +3547,7 @@ paths:
                         type: integer
                         maximum: 99999999999
                         minimum: 0
-                      contributions: &a18
+                      contributions: &a22
                         type: object
                         properties:
                           memberCents:
@@ -2997,7 +3568,7 @@ paths:
                           - severanceCents
                       history:
                         type: array
-                        items: &a19
+                        items: &a23
                           type: object
                           properties:
                             day:
@@ -3069,7 +3640,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: &a14
+              schema: &a17
                 type: object
                 properties:
                   accountId:
@@ -3223,7 +3794,7 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: *a14
+                    items: *a17
                   nextCursor:
                     type: string
                 required:
@@ -3249,7 +3820,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a14
+              schema: *a17
         default:
           $ref: "#/components/responses/Problem"
   /v1/orders/{id}/challenge:
@@ -3270,22 +3841,13 @@ paths:
         required: true
         content:
           application/json:
-            schema: &a20
-              type: object
-              properties:
-                method:
-                  type: string
-                  enum:
-                    - code
-                    - biometric
-              required:
-                - method
+            schema: *a18
       responses:
         "200":
           description: Done
           content:
             application/json:
-              schema: *a4
+              schema: *a6
         default:
           $ref: "#/components/responses/Problem"
   /v1/orders/{id}/authorise:
@@ -3306,26 +3868,13 @@ paths:
         required: true
         content:
           application/json:
-            schema: &a21
-              type: object
-              properties:
-                challengeId:
-                  type: string
-                  pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-                signature:
-                  type: string
-                  maxLength: 1024
-                code:
-                  type: string
-                  pattern: ^\d{6}$
-              required:
-                - challengeId
+            schema: *a5
       responses:
         "200":
           description: Done
           content:
             application/json:
-              schema: *a14
+              schema: *a17
         default:
           $ref: "#/components/responses/Problem"
   /v1/orders/{id}/cancel:
@@ -3347,7 +3896,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a14
+              schema: *a17
         default:
           $ref: "#/components/responses/Problem"
   /backoffice/v1/instruments/{isin}:
@@ -3381,14 +3930,14 @@ paths:
                 name:
                   type: string
                   maxLength: 70
-                description: *a15
+                description: *a19
                 riskLevel:
                   type: integer
                   minimum: 1
                   maximum: 7
                 tradable:
                   type: boolean
-                bond: *a16
+                bond: *a20
               required:
                 - instrumentType
                 - name
@@ -3423,7 +3972,7 @@ paths:
               properties:
                 items:
                   type: array
-                  items: *a17
+                  items: *a21
                   minItems: 1
                   maxItems: 2000
               required:
@@ -3517,10 +4066,10 @@ paths:
                   type: integer
                   maximum: 99999999999
                   minimum: 0
-                contributions: *a18
+                contributions: *a22
                 history:
                   type: array
-                  items: *a19
+                  items: *a23
                   maxItems: 600
               required:
                 - line
@@ -3532,146 +4081,6 @@ paths:
       responses:
         "204":
           description: Done
-        default:
-          $ref: "#/components/responses/Problem"
-  /v1/operations/{id}:
-    get:
-      summary: Read a payment and its status
-      tags:
-        - customer
-      security:
-        - customer: []
-      parameters:
-        - name: id
-          in: path
-          required: true
-          schema:
-            type: string
-            pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-      responses:
-        "200":
-          description: Done
-          content:
-            application/json:
-              schema: *a5
-        default:
-          $ref: "#/components/responses/Problem"
-  /v1/operations/{id}/challenge:
-    post:
-      summary: Ask for a code, or a text to sign, bound to this payment
-      tags:
-        - customer
-      security:
-        - customer: []
-      parameters:
-        - name: id
-          in: path
-          required: true
-          schema:
-            type: string
-            pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: *a20
-      responses:
-        "200":
-          description: Done
-          content:
-            application/json:
-              schema: *a4
-        default:
-          $ref: "#/components/responses/Problem"
-  /v1/operations/{id}/authorise:
-    post:
-      summary: Authorise a payment, holding its money
-      tags:
-        - customer
-      security:
-        - customer: []
-      parameters:
-        - name: id
-          in: path
-          required: true
-          schema:
-            type: string
-            pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: *a21
-      responses:
-        "200":
-          description: Done
-          content:
-            application/json:
-              schema: *a5
-        default:
-          $ref: "#/components/responses/Problem"
-  /v1/operations/{id}/cancel:
-    post:
-      summary: Cancel a payment that is scheduled or not yet authorised
-      tags:
-        - customer
-      security:
-        - customer: []
-      parameters:
-        - name: id
-          in: path
-          required: true
-          schema:
-            type: string
-            pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-      responses:
-        "200":
-          description: Done
-          content:
-            application/json:
-              schema: *a5
-        default:
-          $ref: "#/components/responses/Problem"
-  /v1/limits:
-    get:
-      summary: Read the bank's caps and what remains today
-      tags:
-        - customer
-      security:
-        - customer: []
-      responses:
-        "200":
-          description: Done
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  today:
-                    type: string
-                    format: date
-                  transferCapCents:
-                    type: integer
-                    minimum: -99999999999
-                    maximum: 99999999999
-                  dailyCapCents:
-                    type: integer
-                    minimum: -99999999999
-                    maximum: 99999999999
-                  spentTodayCents:
-                    type: integer
-                    minimum: -99999999999
-                    maximum: 99999999999
-                  remainingTodayCents:
-                    type: integer
-                    minimum: -99999999999
-                    maximum: 99999999999
-                required:
-                  - today
-                  - transferCapCents
-                  - dailyCapCents
-                  - spentTodayCents
-                  - remainingTodayCents
         default:
           $ref: "#/components/responses/Problem"
   /v1/offers:
@@ -3689,7 +4098,7 @@ paths:
               schema:
                 type: object
                 properties:
-                  currentAccount: &a23
+                  currentAccount: &a25
                     type: object
                     properties:
                       plans:
@@ -3723,7 +4132,7 @@ paths:
                         maxItems: 12
                     required:
                       - plans
-                  timeDeposit: &a24
+                  timeDeposit: &a26
                     type: object
                     properties:
                       minCents:
@@ -3755,7 +4164,7 @@ paths:
                       - minCents
                       - maxCents
                       - durations
-                  creditCard: &a25
+                  creditCard: &a27
                     type: object
                     properties:
                       limits:
@@ -3786,7 +4195,7 @@ paths:
                       - limits
                       - cashAdvanceRate
                       - foreignCurrencyRate
-                  personalLoan: &a26
+                  personalLoan: &a28
                     type: object
                     properties:
                       minCents:
@@ -3865,7 +4274,7 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: &a22
+                    items: &a24
                       type: object
                       properties:
                         id:
@@ -3873,7 +4282,7 @@ paths:
                           pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
                         documents:
                           type: array
-                          items: &a27
+                          items: &a29
                             type: object
                             properties:
                               id:
@@ -3896,7 +4305,7 @@ paths:
                               - pageCount
                               - sha256
                               - opened
-                        signature: &a28
+                        signature: &a30
                           type:
                             - object
                             - "null"
@@ -3951,7 +4360,7 @@ paths:
                           type:
                             - string
                             - "null"
-                        openedAccount: &a29
+                        openedAccount: &a31
                           type:
                             - object
                             - "null"
@@ -3964,7 +4373,7 @@ paths:
                           required:
                             - id
                             - iban
-                        deposit: &a30
+                        deposit: &a32
                           type:
                             - object
                             - "null"
@@ -3977,7 +4386,7 @@ paths:
                           required:
                             - maturesOn
                             - repaid
-                        loan: &a31
+                        loan: &a33
                           type:
                             - object
                             - "null"
@@ -4050,7 +4459,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a22
+              schema: *a24
         default:
           $ref: "#/components/responses/Problem"
   /v1/applications/{id}:
@@ -4072,7 +4481,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a22
+              schema: *a24
         default:
           $ref: "#/components/responses/Problem"
     delete:
@@ -4112,7 +4521,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a4
+              schema: *a6
         default:
           $ref: "#/components/responses/Problem"
   /v1/applications/{id}/sign:
@@ -4133,13 +4542,13 @@ paths:
         required: true
         content:
           application/json:
-            schema: *a21
+            schema: *a5
       responses:
         "200":
           description: Done
           content:
             application/json:
-              schema: *a22
+              schema: *a24
         default:
           $ref: "#/components/responses/Problem"
   /backoffice/v1/offers/currentAccount:
@@ -4153,7 +4562,7 @@ paths:
         required: true
         content:
           application/json:
-            schema: *a23
+            schema: *a25
       responses:
         "204":
           description: Done
@@ -4170,7 +4579,7 @@ paths:
         required: true
         content:
           application/json:
-            schema: *a24
+            schema: *a26
       responses:
         "204":
           description: Done
@@ -4187,7 +4596,7 @@ paths:
         required: true
         content:
           application/json:
-            schema: *a25
+            schema: *a27
       responses:
         "204":
           description: Done
@@ -4204,7 +4613,7 @@ paths:
         required: true
         content:
           application/json:
-            schema: *a26
+            schema: *a28
       responses:
         "204":
           description: Done
@@ -4281,8 +4690,8 @@ paths:
                           pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
                         documents:
                           type: array
-                          items: *a27
-                        signature: *a28
+                          items: *a29
+                        signature: *a30
                         reference:
                           type: string
                         product:
@@ -4322,9 +4731,9 @@ paths:
                           type:
                             - string
                             - "null"
-                        openedAccount: *a29
-                        deposit: *a30
-                        loan: *a31
+                        openedAccount: *a31
+                        deposit: *a32
+                        loan: *a33
                         customerId:
                           type: string
                           pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
@@ -4384,7 +4793,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a22
+              schema: *a24
         default:
           $ref: "#/components/responses/Problem"
   /v1/proposals:
@@ -4399,12 +4808,12 @@ paths:
           description: Done
           content:
             application/json:
-              schema: &a33
+              schema: &a35
                 type: object
                 properties:
                   items:
                     type: array
-                    items: &a32
+                    items: &a34
                       type: object
                       properties:
                         id:
@@ -4412,8 +4821,8 @@ paths:
                           pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
                         documents:
                           type: array
-                          items: *a27
-                        signature: *a28
+                          items: *a29
+                        signature: *a30
                         customerId:
                           type: string
                           pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
@@ -4483,7 +4892,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a32
+              schema: *a34
         default:
           $ref: "#/components/responses/Problem"
   /v1/proposals/{id}/challenge:
@@ -4505,7 +4914,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a4
+              schema: *a6
         default:
           $ref: "#/components/responses/Problem"
   /v1/proposals/{id}/accept:
@@ -4526,13 +4935,13 @@ paths:
         required: true
         content:
           application/json:
-            schema: *a21
+            schema: *a5
       responses:
         "200":
           description: Done
           content:
             application/json:
-              schema: *a32
+              schema: *a34
         default:
           $ref: "#/components/responses/Problem"
   /v1/proposals/{id}/decline:
@@ -4554,7 +4963,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a32
+              schema: *a34
         default:
           $ref: "#/components/responses/Problem"
   /backoffice/v1/proposals:
@@ -4605,7 +5014,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a32
+              schema: *a34
         default:
           $ref: "#/components/responses/Problem"
     get:
@@ -4650,7 +5059,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a33
+              schema: *a35
         default:
           $ref: "#/components/responses/Problem"
   /v1/quick-repeats:
@@ -4670,7 +5079,7 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: &a34
+                    items: &a36
                       type: object
                       properties:
                         id:
@@ -4757,7 +5166,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a34
+              schema: *a36
         default:
           $ref: "#/components/responses/Problem"
   /v1/quick-repeats/{id}:
@@ -4791,7 +5200,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a34
+              schema: *a36
         default:
           $ref: "#/components/responses/Problem"
     delete:
@@ -4880,7 +5289,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a4
+              schema: *a6
         default:
           $ref: "#/components/responses/Problem"
   /v1/me/password:
@@ -4933,7 +5342,7 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: &a35
+                    items: &a37
                       type: object
                       properties:
                         id:
@@ -4989,7 +5398,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a35
+              schema: *a37
         default:
           $ref: "#/components/responses/Problem"
   /v1/me/devices/challenge:
@@ -5020,7 +5429,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a4
+              schema: *a6
         default:
           $ref: "#/components/responses/Problem"
   /v1/me/devices/{id}:
@@ -5374,7 +5783,7 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: &a36
+                    items: &a38
                       type: object
                       properties:
                         id:
@@ -5433,7 +5842,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a36
+              schema: *a38
         default:
           $ref: "#/components/responses/Problem"
   /v1/top-ups/numbers:
@@ -5453,7 +5862,7 @@ paths:
                 properties:
                   items:
                     type: array
-                    items: &a37
+                    items: &a39
                       type: object
                       properties:
                         id:
@@ -5521,7 +5930,7 @@ paths:
           description: Done
           content:
             application/json:
-              schema: *a37
+              schema: *a39
         default:
           $ref: "#/components/responses/Problem"
     delete:
@@ -5540,415 +5949,6 @@ paths:
       responses:
         "204":
           description: Done
-        default:
-          $ref: "#/components/responses/Problem"
-  /v1/payee-checks:
-    post:
-      summary: Ask the payee's bank whether a name matches an IBAN
-      tags:
-        - customer
-      security:
-        - customer: []
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              properties:
-                name:
-                  type: string
-                  maxLength: 140
-                iban:
-                  type: string
-              required:
-                - name
-                - iban
-      responses:
-        "201":
-          description: Done
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  id:
-                    type: string
-                    pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-                  result:
-                    type: string
-                    enum:
-                      - match
-                      - closeMatch
-                      - noMatch
-                      - unavailable
-                  suggestedName:
-                    type: string
-                  instantReachable:
-                    type: boolean
-                  bankName:
-                    type: string
-                required:
-                  - id
-                  - result
-                  - instantReachable
-        default:
-          $ref: "#/components/responses/Problem"
-  /v1/recent-payees:
-    get:
-      summary: List the payees of the latest transfers
-      tags:
-        - customer
-      security:
-        - customer: []
-      responses:
-        "200":
-          description: Done
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  items:
-                    type: array
-                    items:
-                      type: object
-                      properties:
-                        name:
-                          type: string
-                        iban:
-                          type: string
-                        lastPaidAt:
-                          type: string
-                          format: date-time
-                      required:
-                        - name
-                        - iban
-                        - lastPaidAt
-                  nextCursor:
-                    type: string
-                required:
-                  - items
-        default:
-          $ref: "#/components/responses/Problem"
-  /v1/instant-limits:
-    get:
-      summary: Read the customer's own limits on instant transfers
-      tags:
-        - customer
-      security:
-        - customer: []
-      responses:
-        "200":
-          description: Done
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  perPaymentCents:
-                    type:
-                      - "null"
-                      - integer
-                    minimum: 1
-                    maximum: 1500000
-                  perDayCents:
-                    type:
-                      - "null"
-                      - integer
-                    minimum: 1
-                    maximum: 3000000
-                  sentTodayCents:
-                    type: integer
-                    minimum: -99999999999
-                    maximum: 99999999999
-                  unansweredId:
-                    type:
-                      - string
-                      - "null"
-                    pattern: ^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$
-                required:
-                  - perPaymentCents
-                  - perDayCents
-                  - sentTodayCents
-                  - unansweredId
-        default:
-          $ref: "#/components/responses/Problem"
-    put:
-      summary: Set the limits; raising either needs a proof
-      tags:
-        - customer
-      security:
-        - customer: []
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              properties:
-                perPaymentCents:
-                  type:
-                    - "null"
-                    - integer
-                  minimum: 1
-                  maximum: 1500000
-                perDayCents:
-                  type:
-                    - "null"
-                    - integer
-                  minimum: 1
-                  maximum: 3000000
-                proof: *a21
-              required:
-                - perPaymentCents
-                - perDayCents
-      responses:
-        "204":
-          description: Done
-        default:
-          $ref: "#/components/responses/Problem"
-  /v1/instant-limits/challenge:
-    post:
-      summary: Ask for a code, or a text to sign, bound to higher limits
-      tags:
-        - customer
-      security:
-        - customer: []
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              properties:
-                method:
-                  type: string
-                  enum:
-                    - code
-                    - biometric
-                perPaymentCents:
-                  type:
-                    - "null"
-                    - integer
-                  minimum: 1
-                  maximum: 1500000
-                perDayCents:
-                  type:
-                    - "null"
-                    - integer
-                  minimum: 1
-                  maximum: 3000000
-              required:
-                - method
-                - perPaymentCents
-                - perDayCents
-      responses:
-        "200":
-          description: Done
-          content:
-            application/json:
-              schema: *a4
-        default:
-          $ref: "#/components/responses/Problem"
-  /backoffice/v1/transfer-returns:
-    post:
-      summary: Credit a transfer that the payee's bank sent back
-      tags:
-        - backoffice
-      security:
-        - backoffice: []
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              properties:
-                reference:
-                  type: string
-                  maxLength: 35
-                reason:
-                  type: string
-                  maxLength: 4
-                  pattern: ^[A-Z\d]{4}$
-              required:
-                - reference
-                - reason
-      responses:
-        "200":
-          description: Done
-          content:
-            application/json:
-              schema: *a38
-        default:
-          $ref: "#/components/responses/Problem"
-  /sepa/v1/transfers:
-    post:
-      summary: Take a pacs.008, and answer with a pacs.002
-      tags:
-        - network
-      security:
-        - network: []
-      requestBody:
-        required: true
-        content:
-          application/xml: {}
-      responses:
-        "200":
-          description: Done
-          content:
-            application/xml: {}
-        default:
-          $ref: "#/components/responses/Problem"
-  /sepa/v1/status-requests:
-    post:
-      summary: Take a pacs.028, and answer with a pacs.002
-      tags:
-        - network
-      security:
-        - network: []
-      requestBody:
-        required: true
-        content:
-          application/xml: {}
-      responses:
-        "200":
-          description: Done
-          content:
-            application/xml: {}
-        default:
-          $ref: "#/components/responses/Problem"
-  /sepa/v1/status-reports:
-    post:
-      summary: Take a late pacs.002 about a transfer that this bank sent
-      tags:
-        - network
-      security:
-        - network: []
-      requestBody:
-        required: true
-        content:
-          application/xml: {}
-      responses:
-        "204":
-          description: Done
-        default:
-          $ref: "#/components/responses/Problem"
-  /vop/v1/payee-verifications:
-    post:
-      summary: Answer another bank's Verification of Payee
-      tags:
-        - network
-      security:
-        - network: []
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              type: object
-              properties:
-                party:
-                  type: object
-                  properties:
-                    name:
-                      type: string
-                      maxLength: 140
-                      pattern: ^\S
-                    identification:
-                      type: object
-                      properties:
-                        organisationId:
-                          type: object
-                          properties:
-                            lei:
-                              type: string
-                              pattern: ^[A-Z\d]{18}\d\d$
-                            anyBIC:
-                              type: string
-                              pattern: ^[A-Z\d]{4}[A-Z]{2}[A-Z\d]{2}(?:[A-Z\d]{3})?$
-                            others:
-                              type: array
-                              items:
-                                type: object
-                                properties:
-                                  identification:
-                                    type: string
-                                    maxLength: 256
-                                  schemeNameCode:
-                                    type: string
-                                    maxLength: 4
-                                  schemeNameProprietary:
-                                    type: string
-                                    maxLength: 35
-                                  issuer:
-                                    type: string
-                                    maxLength: 35
-                                required:
-                                  - identification
-                              maxItems: 1
-                              minItems: 1
-                      required:
-                        - organisationId
-                partyAccount:
-                  type: object
-                  properties:
-                    iban:
-                      type: string
-                      pattern: ^[A-Z\d]+$
-                  required:
-                    - iban
-                partyAgent: &a39
-                  type: object
-                  properties:
-                    financialInstitutionId:
-                      type: object
-                      properties:
-                        bicfi:
-                          type: string
-                          pattern: ^[A-Z\d]{4}[A-Z]{2}[A-Z\d]{2}(?:[A-Z\d]{3})?$
-                      required:
-                        - bicfi
-                  required:
-                    - financialInstitutionId
-                requestingAgent: *a39
-                unstructuredRemittanceInformation:
-                  type: array
-                  items:
-                    type: string
-                    maxLength: 140
-                  maxItems: 1
-                  minItems: 1
-              required:
-                - party
-                - partyAccount
-                - partyAgent
-                - requestingAgent
-      responses:
-        "200":
-          description: Done
-          content:
-            application/json:
-              schema:
-                type: object
-                properties:
-                  partyNameMatch:
-                    type: string
-                    enum:
-                      - MTCH
-                      - CMTC
-                      - NMTC
-                      - NOAP
-                  partyIdMatch:
-                    type: string
-                    enum:
-                      - MTCH
-                      - NMTC
-                      - NOAP
-                  matchedName:
-                    type: string
-                    maxLength: 140
         default:
           $ref: "#/components/responses/Problem"
 components:
